@@ -1,0 +1,1 @@
+export type FindingsTables = Record<never, never>;

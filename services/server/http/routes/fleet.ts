@@ -1,0 +1,4 @@
+import type { Context } from '../../context';
+import type { Serve } from '../api';
+
+export function fleetRoutes(_serve: Serve, _ctx: Context): void {}
