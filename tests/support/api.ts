@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 export type Reply = { status: number; headers: Headers; body: any };
 
 /** Calls the API over HTTP. JSON comes back parsed, text as a string and the rest as a Buffer. */
@@ -58,4 +60,16 @@ export type ApiClient = ReturnType<typeof apiClient>;
 /** The latest code that the server printed for this address. */
 export function printedCode(printed: string[], email: string) {
   return printed.findLast((line) => line.startsWith(`Sign-in code for ${email}: `))?.slice(-6);
+}
+
+/** Signs in with the code that the server prints next for this address. */
+export async function signInWith(url: string, printed: string[], email: string) {
+  const anonymous = apiClient(url);
+  const before = printed.length;
+  await anonymous.post('/auth/code', { email });
+  const code = () => printedCode(printed.slice(before), email);
+  // Another process's output can arrive after its reply.
+  for (let tries = 0; !code() && tries < 500; tries++) await sleep(10);
+  const tokens = await anonymous.post('/auth/verify', { email, code: code() });
+  return { ...apiClient(url, tokens.accessToken), url, email, tokens };
 }

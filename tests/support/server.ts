@@ -3,7 +3,7 @@ import { readConfig } from '@/services/server/config';
 import type { TaskName } from '@/services/server/context';
 import { openRuntime } from '@/services/server/runtime';
 import { startStandIn, type StandInOptions } from '@/services/stand-in/server';
-import { apiClient, printedCode } from './api';
+import { apiClient, signInWith } from './api';
 import { testClock } from './clock';
 import { freshDatabase } from './database';
 
@@ -54,14 +54,7 @@ export async function startServer(options: TestServerOptions = {}) {
     if (failures.length > 0) throw failures.splice(0)[0];
   }
 
-  async function signIn(email: string) {
-    await anonymous.post('/auth/code', { email });
-    const tokens = await anonymous.post('/auth/verify', {
-      email,
-      code: printedCode(printed, email),
-    });
-    return { ...apiClient(listener.url, tokens.accessToken), email, tokens };
-  }
+  const signIn = (email: string) => signInWith(listener.url, printed, email);
 
   return {
     url: listener.url,
