@@ -4,6 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 process.chdir(import.meta.dirname);
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -80,7 +81,14 @@ const steps = {
         'package-lock.json',
       ],
       'Building the app (about a minute the first time)…',
-      () => run('npx expo export -p web --output-dir dist/web'),
+      () => {
+        run('npx expo export -p web --output-dir dist/web');
+        for (const name of fs.readdirSync('dist/web', { recursive: true })) {
+          const file = path.join('dist/web', name);
+          if (/\.(js|css|ttf)$/.test(name))
+            fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file)));
+        }
+      },
     ),
   native: () =>
     run('npx expo export -p ios -p android --no-bytecode --output-dir node_modules/.cache/native'),
