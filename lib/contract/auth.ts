@@ -14,6 +14,8 @@ export const signInCode = z
   .transform((text) => text.replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, 'must be the 6 digits that we sent'));
 
+export const pushToken = z.string().trim().min(1).max(500);
+
 const refreshToken = z.string().min(1).max(200);
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
@@ -48,7 +50,7 @@ export const refreshTokens = route({
 export const signOut = route({
   method: 'POST',
   path: '/auth/logout',
-  summary: 'Sign out here, or everywhere',
+  summary: 'End the session of `refreshToken`, or else of the bearer token; or all its user has',
   access: 'public',
-  body: z.object({ refreshToken, everywhere: z.boolean().default(false) }),
+  body: z.object({ refreshToken, everywhere: z.boolean() }).partial().nullish(),
 });
