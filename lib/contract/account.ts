@@ -5,7 +5,12 @@ import { nameOf } from './org-fields';
 import { invitation, organization } from './orgs';
 import { route } from './route';
 
-export const user = z.object({ id, email: z.string(), displayName: z.string().nullable() });
+export const user = z.object({
+  id,
+  email: z.string(),
+  displayName: z.string().nullable(),
+  pushTokens: z.array(z.string()),
+});
 export type User = z.infer<typeof user>;
 
 export const receivedInvitation = invitation.extend({ orgName: z.string() });

@@ -1,13 +1,15 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { orgParams } from '@/lib/contract/common';
 import type { Access } from '@/lib/contract/route';
-import { hasRole } from '@/lib/domain/roles';
+import type { Role } from '@/lib/domain/roles';
 import type { Context } from '../context';
 import type { OrgTx } from '../db/database';
-import { ApiError, notFound } from '../errors';
+import { ApiError } from '../errors';
+import { readBearer, type Bearer } from '../features/auth/access-token';
 import { authenticate, type SignedInUser } from '../features/auth/authenticate';
+import { requireRole } from '../features/orgs/change';
 import { roleIn } from '../features/orgs/directory';
-import type { Role } from '@/lib/domain/roles';
 
 export type OrgAccess = {
   id: string;
@@ -18,6 +20,23 @@ export type OrgAccess = {
 
 export type Caller = { user?: SignedInUser; org?: OrgAccess };
 
+/**
+ * The caller's address, as far as TRUST_PROXY lets it be believed. An IPv6 network counts as one
+ * client, and a port that a proxy appends is dropped.
+ */
+export function clientOf({ ip = '' }: FastifyRequest): string {
+  return normalizeIP(ip.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2'));
+}
+
+const bearers = new WeakMap<FastifyRequest, Promise<Bearer | null>>();
+
+/** Checks the token's signature once for each request. */
+export function bearerOf(ctx: Context, request: FastifyRequest): Promise<Bearer | null> {
+  const bearer = bearers.get(request) ?? readBearer(ctx, request.headers.authorization);
+  bearers.set(request, bearer);
+  return bearer;
+}
+
 /** Reads the user, membership and role afresh, and refuses a caller who lacks `access`. */
 export async function admit(
   ctx: Context,
@@ -25,13 +44,11 @@ export async function admit(
   request: FastifyRequest,
 ): Promise<Caller> {
   if (access === 'public') return {};
-  const user = await authenticate(ctx, request.headers.authorization);
+  const user = await authenticate(ctx, await bearerOf(ctx, request));
   if (access === 'user') return { user };
 
   const id = orgParams.safeParse(request.params).data?.id.toLowerCase();
   if (!id) throw new ApiError('invalid_request', 'The organization id is not a valid id');
-  const role = await roleIn(ctx, id, user.id);
-  if (!role) throw notFound('Organization');
-  if (!hasRole(role, access)) throw new ApiError('forbidden', 'Admins only');
+  const role = requireRole(await roleIn(ctx.db, id, user.id), access);
   return { user, org: { id, role, run: (work) => ctx.db.withOrg(id, work) } };
 }

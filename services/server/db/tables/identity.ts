@@ -1,14 +1,27 @@
 import type { Generated } from 'kysely';
-import type { Role } from '@/lib/domain/roles';
+import type { AuditAction, Member } from '@/lib/contract/orgs';
+import type { AssignableRole, Role } from '@/lib/domain/roles';
 
 export type IdentityTables = {
+  key_fingerprint: { only_row: Generated<true>; fingerprint: string };
+  rate_limits: { key: string; hits: number; resets_at: Date };
+  sign_in_codes: { email: string; code_hash: string; guesses: number; expires_at: Date };
   users: {
     id: Generated<string>;
     email: string;
     display_name: string | null;
-    push_tokens: Generated<string[]>;
+    /** False while the user has only signed in during heavy guessing at their domain's codes. */
+    domain_trusted: Generated<boolean>;
     created_at: Generated<Date>;
   };
+  sessions: {
+    id: Generated<string>;
+    user_id: string;
+    push_token: string | null;
+    created_at: Date;
+    expires_at: Date;
+  };
+  refresh_tokens: { hash: string; session_id: string; used_at: Date | null };
   organizations: {
     id: Generated<string>;
     name: string;
@@ -25,13 +38,36 @@ export type IdentityTables = {
     org_id: string;
     user_id: string;
     role: Role;
-    joined_via: 'domain' | 'invite' | 'create';
+    joined_via: Member['joinedVia'];
     created_at: Generated<Date>;
+  };
+  departures: { org_id: string; user_id: string };
+  invitations: {
+    id: Generated<string>;
+    org_id: string;
+    email: string;
+    role: AssignableRole;
+    invited_by: string;
+    created_at: Date;
+    expires_at: Date;
   };
 };
 
 /** Tables that hold accounts or jobs. Only features/auth, features/orgs and db reach them. */
-export const IDENTITY_TABLES = ['users', 'organizations', 'memberships', 'leases', 'migrations'];
+export const IDENTITY_TABLES = [
+  'key_fingerprint',
+  'rate_limits',
+  'sign_in_codes',
+  'users',
+  'sessions',
+  'refresh_tokens',
+  'organizations',
+  'memberships',
+  'departures',
+  'invitations',
+  'leases',
+  'migrations',
+];
 
 export type AuditTables = {
   audit_log: {
@@ -39,7 +75,7 @@ export type AuditTables = {
     id: Generated<string>;
     at: Date;
     actor_email: string;
-    action: string;
+    action: AuditAction;
     summary: string;
   };
 };

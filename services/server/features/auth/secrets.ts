@@ -1,11 +1,9 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import type { Context } from '../../context';
-import { keyFor } from './keys';
+import { keyFor, type Keyed } from './keys';
 
 /** Sealed credentials open only for the organization and tool that they were sealed for. */
-export type CredentialsOwner = { orgId: string; tool: string };
+type CredentialsOwner = { orgId: string; tool: string };
 type Credentials = Record<string, string>;
-type Keyed = Pick<Context, 'secretKey'>;
 
 /** The credentials were sealed under another key or for another owner, or were altered. */
 export class UnreadableCredentialsError extends Error {

@@ -1,12 +1,16 @@
 import type { Role } from '@/lib/domain/roles';
 import type { Context } from '../../context';
-import type { OrgTx } from '../../db/database';
+import type { Database, OrgTx } from '../../db/database';
 import { identityOf } from '../../db/identity';
 
 // What other features may know of the identity tables.
 
-export async function roleIn(ctx: Context, orgId: string, userId: string): Promise<Role | null> {
-  const membership = await identityOf(ctx.db)
+export async function roleIn(
+  handle: Database | OrgTx,
+  orgId: string,
+  userId: string,
+): Promise<Role | null> {
+  const membership = await identityOf(handle)
     .selectFrom('memberships')
     .innerJoin('organizations', 'organizations.id', 'memberships.org_id')
     .select('role')
