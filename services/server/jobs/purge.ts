@@ -1,3 +1,4 @@
+import { deletedOrgIds, purgeOrg } from '../features/orgs/purge';
 import type { Task } from './task';
 
-export const purge: Task = { concurrency: 1, due: async () => [], run: async () => {} };
+export const purge: Task = { concurrency: 1, due: deletedOrgIds, run: purgeOrg };
