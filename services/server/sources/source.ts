@@ -8,7 +8,14 @@ export type SourceIo = Io & { keys: { nvd?: string; github?: string } };
 export type EpssScore = { cveId: string; epss: number; percentile: number };
 
 /** A story about an exploited zero-day that names no CVE. */
-export type UnnamedReport = { url: string; title: string; publishedAt: string; sentence: string };
+export type UnnamedReport = {
+  url: string;
+  title: string;
+  publishedAt: string;
+  sentence: string;
+  /** The story was corrected, or now names its CVE. */
+  withdrawn?: true;
+};
 
 export type SourcePage<Cursor> = {
   claims?: Claim[];
@@ -39,7 +46,7 @@ export interface Source<Cursor = unknown> {
   credit: string;
   /** Raising it discards the stored cursor, so that the source is read again. */
   revision: number;
-  /** Yields nothing when nothing has changed. Fails with an `UpstreamError`. */
+  /** Yields what has changed, and may repeat a few stored claims. Fails with an `UpstreamError`. */
   pull(io: SourceIo, from: Cursor | null): AsyncIterable<SourcePage<Cursor>>;
   /** Fetches one record; null when the source has none. */
   lookup?(io: SourceIo, cveId: string): Promise<Claim | null>;

@@ -1,0 +1,4 @@
+/** A list in pieces of at most `size`. */
+export function* inPieces<T>(list: readonly T[], size: number): Generator<T[]> {
+  for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
+}
