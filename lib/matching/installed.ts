@@ -1,0 +1,155 @@
+import { identityOf, type Directory, type Identity } from './identity';
+import { EDITIONS, readName, readVendor, type Name } from './names';
+import { ecosystemNamed, platformsIn, type Platform } from './platforms';
+import type { Software } from './software';
+import { compareDotted } from './versions/dotted';
+import { distroTag, splitPackageVersion } from './versions/distro';
+import { javaVersion } from './versions/java';
+import { compareMaven } from './versions/maven';
+import { compareNumbers, leadingNumbers, type Comparator } from './versions/order';
+import { comparePypi } from './versions/pypi';
+import { compareNuget, compareSemver } from './versions/semver';
+
+/** A software row, resolved once and then compared with any number of CVEs. */
+export type Installed = {
+  software: Software;
+  identity: Identity;
+  platform: Platform | null;
+  /** The upstream version; null when the inventory gives none that we can read. */
+  version: string | null;
+  compare: Comparator;
+  /** Built by a distribution, which may have fixed a flaw without changing the upstream version. */
+  backported: boolean;
+  /** Windows itself, whose release lines are build numbers. */
+  isWindows: boolean;
+};
+
+const MAX_VERSION_LENGTH = 200;
+const SCHEMES: Record<string, Comparator> = {
+  npm: compareSemver,
+  go: compareSemver,
+  cargo: compareSemver,
+  nuget: compareNuget,
+  pypi: comparePypi,
+  maven: compareMaven,
+};
+const BACKPORTING_FORMATS = ['deb', 'rpm', 'apk'];
+const PACKAGED_FORMATS = [...BACKPORTING_FORMATS, 'pacman', 'snap'];
+const DISTRIBUTORS =
+  /ubuntu|canonical|debian|red ?hat|centos|fedora|suse|rocky|alma|alpine|arch linux|amazon/i;
+/** A distribution splits one project into packages with these endings. */
+const PACKAGE_PARTS = [
+  'server',
+  'client',
+  'clients',
+  'common',
+  'libs',
+  'utils',
+  'headless',
+  'bin',
+  'minimal',
+];
+
+/** A registry package's maker, where its name holds one, and its own name. */
+export function splitPackageName(name: string): { group: string; words: string[] } {
+  const colon = name.indexOf(':');
+  const words = name
+    .slice(colon + 1)
+    .toLowerCase()
+    .split(/[-_. ]+/)
+    .filter(Boolean);
+  return { group: name.slice(0, Math.max(colon, 0)), words };
+}
+
+function spellingsOf(
+  { format, version }: Software,
+  name: Name,
+  major: string | undefined,
+): string[][] {
+  const words =
+    /esr$/i.test(version) && !name.words.includes('esr') ? [...name.words, 'esr'] : name.words;
+  const spellings = [words];
+  const add = (keep: (word: string, index: number, all: string[]) => boolean) =>
+    spellings.push((spellings[spellings.length - 1] ?? []).filter(keep));
+  const sellsEditions = format === 'os' || name.year !== null;
+  add(
+    (word, index) =>
+      index === 0 || !(EDITIONS.has(word) || (sellsEditions && word === 'enterprise')),
+  );
+  if (PACKAGED_FORMATS.includes(format))
+    add(
+      (word, index, all) => index === 0 || index < all.length - 1 || !PACKAGE_PARTS.includes(word),
+    );
+  // "Flash Player 21" and "Windows 11" repeat their version; "Java 8" does so for 1.8 too.
+  add(
+    (word, index) =>
+      index === 0 ||
+      !(
+        word === major ||
+        (/^\d\d?$/.test(word) && (format === 'os' || /java/.test(words[0] ?? '')))
+      ),
+  );
+  if (format === 'os') add((word, index) => index === 0 || word !== 'server');
+  return spellings;
+}
+
+function upstreamVersion({ version, format }: Software): string | null {
+  const [first = ''] = version
+    .trim()
+    .slice(0, MAX_VERSION_LENGTH)
+    .split(/[\s(,]/, 1);
+  if (!/^v?\d/i.test(first)) return null;
+  if (!PACKAGED_FORMATS.includes(format)) return first.replace(/^v/i, '');
+  return splitPackageVersion(first).upstream.replace(/[+~.]?(dfsg|ds\d|really).*/, '');
+}
+
+/** Windows installers distort versions, and the name then often holds the real one. */
+function programVersion(reported: string | null, inName: string | null): string | null {
+  if (!inName || !reported) return inName ?? reported;
+  const given = leadingNumbers(reported);
+  const agrees = leadingNumbers(inName).every((part, at) => compareNumbers(part, given[at]) === 0);
+  return agrees && !/[a-z]$/.test(inName) ? reported : inName;
+}
+
+function resolvePackage(directory: Directory, software: Software, ecosystem: string): Identity {
+  const { group, words } = splitPackageName(software.name);
+  // The "core" module of a library is the library; its other modules are not.
+  const spellings = [words, ...(words[words.length - 1] === 'core' ? [words.slice(0, -1)] : [])];
+  return identityOf(directory, readVendor(group || software.vendor), spellings, {
+    ecosystem,
+    year: null,
+  });
+}
+
+export function resolveSoftware(directory: Directory, software: Software): Installed {
+  const ecosystem = ecosystemNamed(software.format);
+  const platform = platformsIn(software.platform)[0] ?? null;
+  const reported = upstreamVersion(software);
+  const plain = { software, platform, backported: false, isWindows: false };
+  if (ecosystem) {
+    const identity = resolvePackage(directory, software, ecosystem);
+    return { ...plain, identity, version: reported, compare: SCHEMES[ecosystem] ?? compareDotted };
+  }
+
+  const packaged = PACKAGED_FORMATS.includes(software.format);
+  const byDistributor = packaged && (!software.vendor || DISTRIBUTORS.test(software.vendor));
+  const name = readName(software.name);
+  let version = packaged ? reported : programVersion(reported, name.version);
+  const spellings = spellingsOf(software, name, leadingNumbers(version ?? '')[0]);
+  const vendor = readVendor(byDistributor ? '' : software.vendor);
+  const identity = identityOf(directory, vendor, spellings, { ecosystem: null, year: name.year });
+  if (identity.alias?.scheme === 'java')
+    version = javaVersion(software.name) ?? javaVersion(version ?? '') ?? version;
+  const isWindows = software.format === 'os' && name.words.includes('windows');
+  return {
+    ...plain,
+    identity,
+    // Without its revision, a Windows build says nothing of its patches.
+    version: isWindows && leadingNumbers(version ?? '').length < 3 ? null : version,
+    compare: compareDotted,
+    backported:
+      BACKPORTING_FORMATS.includes(software.format) &&
+      (byDistributor || distroTag(software.version) !== null),
+    isWindows,
+  };
+}
