@@ -58,34 +58,48 @@ const BY_RESEARCHERS = new RegExp(
   'i',
 );
 
+const ANY_ATTACKER =
+  /\ban? (?:\S+ ){0,2}(?:attacker|user|actor|adversary) (?:who|that) (?:\w+ly )?$/i;
+/** "Is being exploited" is a fact, whatever the flaw "allows" or "could" do earlier in the sentence. */
+const STATED_AS_FACT =
+  /(?<!\b(?:could|would|might|may|will|should) )\b(?:is|are|was|were|has|have)(?: \w+ly| already| now| being| been)* $/i;
+const CONDITION = anyOf('if|whether|when|once|unless|before|until');
+const MONTH_OF_MAY = /\bMay\b(?! (?:Be|Have|Allow))/;
+
 export type AttackStance = 'asserted' | 'denied' | null;
 
-function stanceAt(text: string, match: RegExpExecArray): AttackStance {
-  const [phrase] = match;
-  const before =
-    text
-      .slice(Math.max(0, match.index - 120), match.index)
-      .split(STATEMENT_START)
-      .at(-1) ?? '';
-  const after = text.slice(match.index + phrase.length, match.index + phrase.length + 120);
+type Setting = { before: string; phrase: string; after: string };
+
+function isSupposed({ before, phrase }: Setting): boolean {
   const nearby = before.split(' ').slice(-8).join(' ') + phrase;
+  if (STATED_AS_FACT.test(before)) return CONDITION.test(nearby);
+  return SUPPOSITION.test(nearby.replace(VENDOR_HEDGE, '').replace(MONTH_OF_MAY, ''));
+}
+
+/** How an attack would work, or what researchers did. */
+function isTechnique({ before, phrase, after }: Setting): boolean {
+  if (BY_RESEARCHERS.test(before) || /^ by (?:\S+ )?researchers?\b/i.test(after)) return true;
+  if (/^weaponi/i.test(phrase)) return /^ (?:PoC|proof|exploit)/i.test(after);
+  if (/^exploiting$/i.test(phrase)) return MEANS_OR_METHOD.test(before);
+  if (!/^exploitation$/i.test(phrase)) return false;
+  const isHeading = `${before}${after}`.split(' ').length < 4 && !/\bactive $/i.test(before);
+  return (
+    isHeading ||
+    /\b(?:successful|post|for)[ -]$/i.test(before) ||
+    /^ (?:techniques?|details|steps|index)/i.test(after) ||
+    SUPPOSED_AFTER.test(after)
+  );
+}
+
+function stanceAt(text: string, { 0: phrase, index }: RegExpExecArray): AttackStance {
+  const earlier = text.slice(Math.max(0, index - 120), index);
+  const before = earlier.split(STATEMENT_START).at(-1) ?? '';
+  const after = text.slice(index + phrase.length, index + phrase.length + 120);
   if (NEGATION.test(before + phrase)) return SILENCE.test(before) ? null : 'denied';
   if (DENIED_AFTER.test(after)) return 'denied';
-  if (
-    SUPPOSITION.test(nearby.replace(VENDOR_HEDGE, '').replace(/\bMay\b(?! (?:Be|Have|Allow))/, ''))
-  )
-    return null;
-  if (BY_RESEARCHERS.test(before) || /^ by (?:\S+ )?researchers?\b/i.test(after)) return null;
-  if (/^exploiting$/i.test(phrase) && MEANS_OR_METHOD.test(before)) return null;
-  if (/^exploitation$/i.test(phrase)) {
-    if (/\b(?:successful|post|for|of)[ -]$/i.test(before) || SUPPOSED_AFTER.test(after))
-      return null;
-    // A bare noun is a section heading or the name of a technique.
-    if (text.split(' ').length < 4 || /^ (?:techniques?|details|steps|index)/i.test(after))
-      return null;
-  }
-  if (/^weaponi/i.test(phrase) && /^ (?:PoC|proof|exploit)/i.test(after)) return null;
-  return 'asserted';
+  if (ANY_ATTACKER.test(earlier + phrase.replace(/\S+$/, ''))) return null;
+  const setting = { before, phrase, after };
+  return isSupposed(setting) || isTechnique(setting) ? null : 'asserted';
 }
 
 /** Whether a clause says that real attacks took place, says that none did, or says neither. */

@@ -16,13 +16,14 @@ const REFERS_TO_ALL = anyOf(
 );
 const SOME_OF_THEM = anyOf(
   '(?:one|two|three|four|some|several) of (?:which|them|the|these|those)',
+  '(?<=, )(?:only )?(?:one|two|three) (?:\\w+ )?(?:exploited|under)',
   `including ${words(1)}(?:an?|one|two|three)`,
 );
 const ANOTHER_FLAW = anyOf(
   `(?:another|other|separate|different|unrelated) ${words(4)}(?:${FLAW}|${FLAWS})`,
 );
 const INTRODUCES_LIST = /(?::|\b(?:below|as follows)\W{0,3})$/i;
-const LIST_ITEM = new RegExp(`^[^,.]{0,60}${ID}`);
+const LIST_ITEM = new RegExp(`^(?:\\W*|[^,.]{0,80}[[(:-] ?)${ID}`);
 const CAPTION = /^Table \d+[:.]/;
 
 export const picksSome = (clause: Clause): boolean => SOME_OF_THEM.test(clause.text);
@@ -30,7 +31,9 @@ export const picksSome = (clause: Clause): boolean => SOME_OF_THEM.test(clause.t
 function referents(clause: Clause, recent: string[]): string[] {
   if (clause.background || picksSome(clause) || ANOTHER_FLAW.test(clause.text)) return [];
   if (REFERS_TO_ALL.test(clause.text)) return recent;
-  return recent.length === 1 && REFERS_TO_ONE.test(clause.text.replace(/\bIT\b/g, '').trim()) ? recent : [];
+  return recent.length === 1 && REFERS_TO_ONE.test(clause.text.replace(/\bIT\b/g, '').trim())
+    ? recent
+    : [];
 }
 
 /** The ids of the rows that stand next to sentence `from`, going in the direction of `step`. */

@@ -31,7 +31,10 @@ describe('one sentence', () => {
     ['E', '$A was exploited within hours of disclosure.'],
     ['E', 'CISA added $A to its KEV catalog.'],
     ['E', '$A is being exploited, but it was not a zero-day.'],
-    ['E', '$A is exploited in attacks, though there is no evidence that it was used as a zero-day.'],
+    [
+      'E',
+      '$A is exploited in attacks, though there is no evidence that it was used as a zero-day.',
+    ],
     ['E', '$A is a zero-click flaw exploited in the wild.'],
     ['E', 'The Zero Day Initiative says that $A is exploited in the wild.'],
     ['E', '$A is exploited in versions before the fix.'],
@@ -82,7 +85,11 @@ describe('a headline and its story', () => {
     ['M', ZERO, 'The flaw has no identifier yet. The vendor also fixed $A.'],
     ['M', 'Norvane fixes zero-days exploited at Pwn2Own', 'Hackers exploited $A for a prize.'],
     ['M', 'Norvane hit by another flaw after zero-day exploitation', 'The bug is $A.'],
-    ['E', 'Gang exploits Norvane flaw while spies exploit Quillon zero-day', 'Norvane bug $A is abused.'],
+    [
+      'E',
+      'Gang exploits Norvane flaw while spies exploit Quillon zero-day',
+      'Norvane bug $A is abused.',
+    ],
     ['E', 'Norvane zero-day patched', 'Attackers began exploiting $A two days after the patch.'],
     ['M', 'Weekly recap: Norvane zero-day exploited, and more', 'Quillon fixed $A.'],
     ['ZM', ZERO, 'The flaw is $A. The update also fixes $B.'],
@@ -90,9 +97,17 @@ describe('a headline and its story', () => {
     ['MZ', ZERO, 'The update fixes $A and $B. Only $B is exploited.'],
     ['ZM', 'Norvane zero-day $A exploited', 'The update covers $A and $B.'],
     ['ZZ', 'Two Norvane zero-days exploited', 'They are $A and $B.'],
-    ['ZM', 'Two Norvane zero-days fixed, one exploited', '$A is exploited. $B is publicly disclosed.'],
+    [
+      'ZM',
+      'Two Norvane zero-days fixed, one exploited',
+      '$A is exploited. $B is publicly disclosed.',
+    ],
     ['MM', 'Two Norvane zero-days fixed, one exploited', 'They are $A and $B.'],
-    ['ZZM', 'Norvane advisory', 'These zero-days are exploited:\n$A - overflow\n$B - leak\nThe update also fixes $C.'],
+    [
+      'ZZM',
+      'Norvane advisory',
+      'These zero-days are exploited:\n$A - overflow\n$B - leak\nThe update also fixes $C.',
+    ],
   ])('%s: %s / %s', (expected, title, body) => {
     expect(kinds(title, body)).toBe(expected);
   });

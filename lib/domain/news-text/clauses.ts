@@ -26,7 +26,9 @@ const COMPARISON = anyOf(
   `(?:earlier this|early in the|last) (?:year|month), ${words(3)}(?:patched|fixed|addressed)`,
   `(?:other|previous|earlier) ${words(2)}${ZERO_DAY}s`,
 );
-const LEADING_HISTORY = /^(?:\w+ ){0,2}(?:after|following) /i;
+const OPENER = '^(?:(?:just|hot|shortly|only|much|but|hours|days|weeks|months) )*';
+const LEADING_HISTORY = new RegExp(`${OPENER}(?:after|following) `, 'i');
+const LEADING_ASIDE = new RegExp(`${OPENER}(?:unlike|similar|after|following|on the|in the) `, 'i');
 const AFTER = / (?=(?:after|following) )/i;
 const NAMES_A_FLAW = anyOf(ID, `${ZERO_DAY}s?`);
 const FURTHER_FLAW = anyOf(`(?:another|new|more|second|third) ${words(6)}(?:${FLAW}|${FLAWS})`);
@@ -36,11 +38,12 @@ const SHARED_PREDICATE = anyOf(
   'both|all|(?:have|are|were) (?:\\w+ ){0,3}(?:exploited|used|chained|under)',
 );
 
-/** Where an opening phrase ends: the first comma outside brackets that has its flaw before it. */
+/** An opening phrase ends at the first comma after its flaw that starts no remark on that flaw. */
 function endOfOpening(text: string): number {
   const masked = text.replace(/\([^()]*\)/g, (remark) => '_'.repeat(remark.length));
-  const comma = masked.indexOf(', ', Math.max(0, text.search(NAMES_A_FLAW)));
-  return comma < 0 ? text.length : comma;
+  const flawAt = text.search(NAMES_A_FLAW);
+  const commas = allMatches(/, (?!which )/, masked).filter(({ index }) => index > flawAt);
+  return commas[0]?.index ?? text.length;
 }
 
 function startOfBackground(text: string): number {
@@ -58,9 +61,7 @@ function startOfBackground(text: string): number {
 function splitBackground(text: string): Part[] {
   const start = startOfBackground(text);
   if (start < 0) return [{ text, background: false }];
-  const opensSentence =
-    start < 12 && /^(?:\w+ ){0,2}(?:unlike|similar|after|following|on the|in the)/i.test(text);
-  const end = opensSentence ? endOfOpening(text) : text.length;
+  const end = LEADING_ASIDE.test(text) ? endOfOpening(text) : text.length;
   return [
     { text: text.slice(0, start), background: false },
     { text: text.slice(start, end), background: true },

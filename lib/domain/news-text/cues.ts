@@ -24,7 +24,7 @@ const NO_FIX = anyOf(
   `(?:without|awaiting|awaits) (?:an? )?(?:available |official )?(?:patch|fix)`,
   `${FIX} (?:is|are|was|were)(?: not|n['’]t) (?:yet )?(?:available|ready|out)`,
   `(?:yet to (?:be|release a|issue a)|not yet(?: been)?) (?:patch|fix)(?:ed)?`,
-  `(?:before|prior to|ahead of) ${words(4)}(?:patch(?:es|ed)?|fix(?:es|ed)?|disclos(?:ure|ed))(?! (?:Tuesday|deadline))`,
+  `(?:exploit|abus|attack|used)[^,;]{0,120}(?<!(?:versions?|releases?|builds?) )(?:before|prior to|ahead of) ${words(4)}(?:patch(?:es|ed)?|fix(?:es|ed)?|disclos(?:ure|ed))(?! (?:Tuesday|deadline))`,
   `previously (?:unknown|undisclosed) ${words(3)}(?:${FLAW}|${FLAWS})`,
   `(?:patch|fix)(?:es|ed) ${words(6)}after ${words(1)}(?:years|months) of ${words(1)}(?:exploitation|attacks|abuse)`,
 );
@@ -70,16 +70,10 @@ export function cuesOf(text: string): Cues {
       !contest &&
       !zeroDayDenied &&
       stance !== 'denied' &&
-      (called || saysNoFix(text, stance === 'asserted')),
+      (called || NO_FIX.test(text) || UNPATCHED_FLAW.test(text)),
     zeroDayDenied,
     afterPatch: AFTER_PATCH.test(text),
     disclosed: DISCLOSED.test(text),
     contest,
   };
-}
-
-function saysNoFix(text: string, attacked: boolean): boolean {
-  const phrase = NO_FIX.exec(text)?.[0] ?? UNPATCHED_FLAW.exec(text)?.[0];
-  // "Versions before the fix" is an affected range; only attacks can come before a fix.
-  return phrase !== undefined && (attacked || !/^(?:before|prior|ahead)/i.test(phrase));
 }

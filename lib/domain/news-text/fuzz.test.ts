@@ -9,7 +9,10 @@ const PIECES = [
   ...[',', '.', ':', ';', '(', ')', '\n', '\u0000', '😀'],
 ];
 const text = fc
-  .array(fc.oneof({ weight: 9, arbitrary: fc.constantFrom(...PIECES) }, fc.string({ unit: 'binary' })), { maxLength: 80, size: 'max' })
+  .array(
+    fc.oneof({ weight: 9, arbitrary: fc.constantFrom(...PIECES) }, fc.string({ unit: 'binary' })),
+    { maxLength: 80, size: 'max' },
+  )
   .map((pieces) => pieces.join(' '));
 const read = (title, body) => classifyArticle({ title, body, publishedAt: new Date('2031-06-10') });
 

@@ -7,6 +7,7 @@ const INVISIBLE = /[\u00AD\u200B-\u200D\u2060\uFEFF]/g;
 const LOOSE_ID = /\bCVE\)?[ :_-]{0,3}((?:19|20)\d\d)[ _-]{1,3}(\d{4,19})\b/gi;
 /** WordPress repeats the headline in a footer, where it would pass for a second statement. */
 const FOOTER = /\bThe post .{1,400} (?:appeared first|first appeared) on .{1,120}$/gm;
+const FOOTNOTE_MARK = /\[\d{1,3}\]/g;
 const SENTENCE_END =
   /(?<=[.!?…]["'”’)\]]?) (?<!\b(?:[A-Z]|Inc|Corp|Ltd|Co|vs|e\.g|i\.e|Mr|Dr|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)\. )(?=["“'‘([]?[A-Z0-9]|[a-z][A-Z])| (?=Table \d+[:.])|\n/;
 const PIECE = new RegExp(`\\S.{0,${MAX_SENTENCE_CHARS}}(?= |$)|\\S{1,${MAX_SENTENCE_CHARS}}`, 'g');
@@ -22,6 +23,7 @@ export function tidy(text: string): string {
 export function sentencesOf(text: string): string[] {
   return tidy(text)
     .replace(FOOTER, '')
+    .replace(FOOTNOTE_MARK, '')
     .split(SENTENCE_END)
     .flatMap((sentence) => sentence.trim().match(PIECE) ?? []);
 }

@@ -1,6 +1,6 @@
 import { clausesOf, type Clause } from './clauses';
 import { sentencesOf, tidy } from './sentences';
-import { anyOf, FLAW, FLAWS, words } from './vocabulary';
+import { anyOf, FLAWS, idsIn, words } from './vocabulary';
 
 /** An article as plain text. A line break in `body` ends a paragraph, list item or table row. */
 export type Article = { title: string; body: string };
@@ -25,23 +25,21 @@ const DIGEST = anyOf(
   'recap|round-?up|newsletter|digest|weekly|in other news|(?:this|the) week in|week in review|threatsday|podcast|stormcast',
 );
 const REVIEW = anyOf(
-  'year in review|retrospective|look(?:ing)? back|lessons (?:from|learned)|trends|annual|routinely exploited',
+  'in review|retrospective|look(?:ing)? back|lessons (?:from|learned)|trends|annual (?:report|review)|routinely exploited',
   `(?:top|most exploited) ${words(4)}${FLAWS}`,
-  `20\\d\\d ${words(3)}(?:review|analysis|report)`,
-  `${FLAWS} ${words(3)}(?:of|in) 20\\d\\d`,
+  `20\\d\\d ${words(3)}review`,
+  `20\\d\\d ${words(2)}(?:exploitation|threat|landscape) (?:analysis|report)`,
+  `${FLAWS} ${words(3)}(?:of|in) 20\\d\\d(?! \\w)`,
 );
 const ROUND_UP = anyOf(
-  'patch (?:tuesday|day)',
-  `(?:\\d{2,4}\\+?|dozens of|hundreds of) (?:new |security )?(?:${FLAWS}|fixes|patches)`,
+  'patch (?:tuesday|day)|(?:security|patch) update review',
+  `(?:(?!20\\d\\d )\\d{2,4}\\+?|dozens of|hundreds of) (?:new |security )?(?:${FLAWS}|fixes|patches)`,
 );
 
 function formOf(title: string): Story['form'] {
   if (DIGEST.test(title)) return 'digest';
   if (ROUND_UP.test(title)) return 'round_up';
-  // "Fixes the sixth zero-day of 2026" is news of one flaw.
-  return REVIEW.test(title) && !anyOf(`(?:fix|patch)e[sd] ${words(6)}${FLAW}`).test(title)
-    ? 'review'
-    : 'single';
+  return REVIEW.test(title) && idsIn(title).length === 0 ? 'review' : 'single';
 }
 
 export function readStory(article: Article): Story {

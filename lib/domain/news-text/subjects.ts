@@ -26,17 +26,18 @@ function candidates(story: Story): Clause[] {
   if (inHeadline.length > 0) return inHeadline;
   const inOpening = inBody(OPENING_SENTENCES);
   if (inOpening.length > 0) return inOpening;
-  // Far down a long article, an id is the subject only when the writer presents it as such.
+  // Far down a long article, an id is the subject only when the writer presents it as such, or as attacked.
   return inBody(Infinity)
     .slice(0, 1)
-    .filter(({ text }) => SINGLED_OUT.test(text));
+    .filter(({ text, cues }) => cues.attacked || cues.zeroDay || SINGLED_OUT.test(text));
 }
 
 /** How many flaws the headline's claim covers. */
 function claimedCount({ title }: Story): number {
   const count = COUNTED.exec(title)?.[1]?.toLowerCase();
   if (count) return Number(count) || COUNTS.indexOf(count) + 1;
-  if (anyOf(`${ZERO_DAY}(?! (?:${FLAWS}|attacks|exploit\\w*|\\w+ ${FLAWS}))`).test(title)) return 1;
+  if (anyOf(`${ZERO_DAY}(?! (?:${FLAWS}|attacks|exploits|exploitation|\\w+ ${FLAWS}))`).test(title))
+    return 1;
   return anyOf(FLAW).test(title.replace(anyOf(ZERO_DAY), '')) && !anyOf(FLAWS).test(title)
     ? 1
     : MAX_SUBJECTS;

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { NEWS_SOURCE_IDS } from '@/lib/domain/vocabulary';
+import { fileOf, sendFile } from '../feeds/routes/reply';
 import type { World } from '../world';
 import { articlesOf, type InventedArticle, type SiteId } from './articles';
 import { rssOf } from './rss';
@@ -43,13 +43,10 @@ export function registerNews(
   }
 
   for (const site of NEWS_SOURCE_IDS) {
-    app.get(`/${SITES[site].feed}`, async (request, reply) => {
+    app.get(`/${SITES[site].feed}`, async (_request, reply) => {
       const body =
         served.get(site) ?? (corpus ? await recorded(corpus, site) : undefined) ?? invented(site);
-      const etag = `"${createHash('sha1').update(body).digest('hex')}"`;
-      reply.header('etag', etag);
-      if (request.headers['if-none-match'] === etag) return reply.code(304).send();
-      return reply.type('application/rss+xml; charset=utf-8').send(body);
+      return sendFile(reply, fileOf(body, 'application/rss+xml; charset=utf-8'));
     });
   }
 

@@ -28,7 +28,7 @@ const MAX_CVES_PER_ARTICLE = 3000;
 const digestOf = (value: unknown): string =>
   createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16);
 
-function saidBy(article: NewsArticle, updatedAt: string): Said {
+function saidBy(article: NewsArticle): Said {
   const { url, title } = article;
   const at = article.publishedAt.toISOString();
   const { cves, unnamedZeroDay } = classifyArticle(article);
@@ -39,20 +39,21 @@ function saidBy(article: NewsArticle, updatedAt: string): Said {
       cveId,
       ref: url,
       url,
-      updatedAt,
+      // RSS has no version of an item: the latest reading stands.
+      updatedAt: null,
       report: { kind, at, title, sentence, ...(retrospective && { retrospective }) },
     })),
     reports: unnamedZeroDay ? [{ url, title, publishedAt: at, sentence: unnamedZeroDay }] : [],
   };
 }
 
-function takenBack({ url, cveIds, report }: Seen, after: Seen, updatedAt: string): Said {
+function takenBack({ url, cveIds, report }: Seen, after: Seen): Said {
   const kept = after.url === url ? after : undefined;
   const keptIds = new Set(kept?.cveIds);
   return {
     claims: cveIds
       .filter((cveId) => !keptIds.has(cveId))
-      .map((cveId) => ({ cveId, ref: url, url, updatedAt, withdrawn: true })),
+      .map((cveId) => ({ cveId, ref: url, url, updatedAt: null, withdrawn: true })),
     reports: report && !kept?.report ? [{ ...report, withdrawn: true }] : [],
   };
 }
@@ -67,8 +68,6 @@ export async function changesIn(
   const current = new Map<string, Seen>();
   const said: Said[] = [];
   const rejected: Rejected[] = [];
-  // RSS has no version of an item, so the time of reading stands in for one.
-  const updatedAt = now.toISOString();
 
   for (const entry of entries) {
     // A guid outlives the link, which some sites change with the headline.
@@ -84,7 +83,7 @@ export async function changesIn(
         base,
         before && !entry.date ? new Date(before.publishedAt) : now,
       );
-      const fresh = saidBy(article, updatedAt);
+      const fresh = saidBy(article);
       const after: Seen = {
         key,
         digest,
@@ -93,7 +92,7 @@ export async function changesIn(
         cveIds: fresh.claims.map(({ cveId }) => cveId),
         report: fresh.reports[0],
       };
-      if (before) said.push(takenBack(before, after, updatedAt));
+      if (before) said.push(takenBack(before, after));
       said.push(fresh);
       current.set(key, after);
     } catch (error) {

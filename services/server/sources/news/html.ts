@@ -5,7 +5,10 @@ const convert = compile({
   limits: { maxDepth: 100 },
   selectors: [
     { selector: 'a', format: 'inline' },
-    ...['img', 'script', 'style', 'pre', 'hr'].map((selector) => ({ selector, format: 'skip' })),
+    ...['img', 'script', 'style', 'pre', 'hr', 'sup'].map((selector) => ({
+      selector,
+      format: 'skip',
+    })),
     ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote', 'ul', 'ol', 'li', 'tr'].map(
       (selector) => ({ selector, format: 'block' }),
     ),

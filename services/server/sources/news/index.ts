@@ -1,4 +1,5 @@
 import { MINUTE } from '@/lib/domain/time';
+import { latest } from '../shared/dates';
 import { downloadIfChanged, MB, type FileVersion } from '../shared/download';
 import type { Source } from '../source';
 import { changesIn, type Seen } from './changes';
@@ -23,8 +24,8 @@ function newsSource({ url, ...site }: NewsFeed): Source<Cursor> {
         base: site.homepage,
         now: io.now(),
       });
-      const dates = seen.map(({ publishedAt }) => publishedAt).sort();
-      yield { ...changes, newestAt: dates.at(-1), next: { version: file.version, seen } };
+      const newestAt = latest(seen.map(({ publishedAt }) => publishedAt));
+      yield { ...changes, newestAt, next: { version: file.version, seen } };
     },
   };
 }

@@ -43,7 +43,9 @@ describe("the stand-in's sites", () => {
   it('call exactly the zero-days of the world zero-days', async () => {
     const pages = await Promise.all(NEWS_SOURCE_IDS.map((id) => pull(id)));
     const of = (kind) =>
-      new Set(pages.flatMap((p) => p.claims).flatMap((c) => (c.report.kind === kind ? c.cveId : [])));
+      new Set(
+        pages.flatMap((p) => p.claims).flatMap((c) => (c.report.kind === kind ? c.cveId : [])),
+      );
     expect(of('zero_day')).toEqual(new Set(['CVE-2099-0001', 'CVE-2099-0005']));
     expect(of('exploited')).toContain('CVE-2099-0002');
     expect(pages.flatMap((p) => p.reports).map((r) => r.title)).toEqual([
@@ -53,7 +55,10 @@ describe("the stand-in's sites", () => {
 
   it('report a zero-day published later, and only that', async () => {
     const { next } = await pull('bleepingcomputer');
-    upstream.standIn.world.publish({ id: 'CVE-2099-7777', zeroDayReportedAt: upstream.clock.now() });
+    upstream.standIn.world.publish({
+      id: 'CVE-2099-7777',
+      zeroDayReportedAt: upstream.clock.now(),
+    });
     expect((await pull('bleepingcomputer', next)).claims).toMatchObject([
       { cveId: 'CVE-2099-7777', report: { kind: 'zero_day' } },
     ]);
@@ -74,9 +79,17 @@ describe('an edited article', () => {
       ];
     };
     expect(await edit('No id yet.')).toEqual(['report']);
-    expect(await edit('It is CVE-2026-1111.')).toEqual(['CVE-2026-1111 zero_day', 'report withdrawn']);
-    expect(await edit('It is CVE-2026-2222.')).toEqual(['CVE-2026-1111 withdrawn', 'CVE-2026-2222 zero_day']);
-    expect(await edit('Correction: CVE-2026-2222 was not exploited.')).toEqual(['CVE-2026-2222 mentioned']);
+    expect(await edit('It is CVE-2026-1111.')).toEqual([
+      'CVE-2026-1111 zero_day',
+      'report withdrawn',
+    ]);
+    expect(await edit('It is CVE-2026-2222.')).toEqual([
+      'CVE-2026-1111 withdrawn',
+      'CVE-2026-2222 zero_day',
+    ]);
+    expect(await edit('Correction: CVE-2026-2222 was not exploited.')).toEqual([
+      'CVE-2026-2222 mentioned',
+    ]);
   });
 
   it('moves its claims when its link changes, even after a time out of the feed', async () => {
@@ -135,6 +148,7 @@ describe('reading a feed', () => {
     [{ link: 'javascript:alert(1)' }, /no http or https link/],
     [{ link: '' }, /no http or https link/],
     [{ pubDate: '01/02/2026' }, /"01\/02\/2026" cannot be read/],
+    [{ description: '&lt;div>'.repeat(40_001) }, /40000 HTML elements/],
     [{ description: 'a'.repeat(1_000_001) }, /over the limit/],
   ])('rejects bad item %# and keeps the rest', async (fields, reason) => {
     const page = await pullXml(rss(item({ link: 'https://news.test/bad', ...fields }), item()));
@@ -142,14 +156,17 @@ describe('reading a feed', () => {
     expect(page.claims).toMatchObject([{ url: 'https://news.test/a' }]);
   });
 
-  it.each([{ 'dc:creator': 'Sponsored by Norvane' }, { category: 'Sponsored' }, { title: '[Sponsored] Act now' }])(
-    'skips %j',
-    async (fields) => expect((await pullXml(rss(item(fields)))).claims).toEqual([]),
-  );
+  it.each([
+    { 'dc:creator': 'Sponsored by Norvane' },
+    { category: 'Sponsored' },
+    { title: '[Sponsored] Act now' },
+  ])('skips %j', async (fields) => expect((await pullXml(rss(item(fields)))).claims).toEqual([]));
 
   it('keeps words, drops markup, and expands no declared entity', async () => {
     const title = 'R&D <![CDATA[<script>run()</script><b>flaw</b>]]> &secret;';
-    const page = await pullXml(`<!DOCTYPE rss [<!ENTITY secret "expanded">]>${rss(item({ title }))}`);
+    const page = await pullXml(
+      `<!DOCTYPE rss [<!ENTITY secret "expanded">]>${rss(item({ title }))}`,
+    );
     expect(page.claims[0].report.title).toBe('R&D flaw &secret;');
   });
 
@@ -158,8 +175,11 @@ describe('reading a feed', () => {
     await expect(pullXml(xml)).rejects.toMatchObject({ kind: 'bad-response' });
   });
 
-  it.each(['', 'Mon, 02 Mar 2201 10:00:00 GMT'])('dates %j at the time of reading', async (pubDate) => {
-    const { claims } = await pullXml(rss(item({ pubDate })));
-    expect(Math.abs(Date.parse(claims[0].report.at) - upstream.clock.now())).toBeLessThan(DAY);
-  });
+  it.each(['', 'Mon, 02 Mar 2201 10:00:00 GMT'])(
+    'dates %j at the time of reading',
+    async (pubDate) => {
+      const { claims } = await pullXml(rss(item({ pubDate })));
+      expect(Math.abs(Date.parse(claims[0].report.at) - upstream.clock.now())).toBeLessThan(DAY);
+    },
+  );
 });
