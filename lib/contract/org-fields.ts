@@ -26,7 +26,7 @@ export const orgDomain = z
   .trim()
   .toLowerCase()
   .max(253, DOMAIN_RULE)
-  .overwrite((text) => text.replace(/^(https?:\/\/|[^@]*@)|\.?\/?$/g, ''))
+  .overwrite((text) => text.replace(/^(?:https?:\/\/|[^@]*@)?(.+?)\.?\/?$/, '$1'))
   .regex(/^(([a-z0-9-]+\.)+[a-z0-9-]+)?$/, DOMAIN_RULE)
   .transform((text) => text || null)
   .nullable();

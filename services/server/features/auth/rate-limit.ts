@@ -57,9 +57,19 @@ export async function spend(ctx: Context, ...budgets: Budget[]): Promise<void> {
     });
 }
 
-/** Counts a use that goes ahead either way, and says whether it was within the limit. */
-export async function tally(ctx: Context, budget: Budget): Promise<boolean> {
-  return (await count(identityOf(ctx.db), ctx.now(), budget)) === 0;
+/** Counts a use without refusing it. */
+export async function tally(ctx: Context, budget: Budget): Promise<void> {
+  await count(identityOf(ctx.db), ctx.now(), budget);
+}
+
+export async function isSpent(ctx: Context, budget: Budget): Promise<boolean> {
+  const row = await identityOf(ctx.db)
+    .selectFrom('rate_limits')
+    .select('hits')
+    .where('key', '=', keyOf(budget))
+    .where('resets_at', '>', ctx.now())
+    .executeTakeFirst();
+  return (row?.hits ?? 0) >= budget[0].max;
 }
 
 /** Gives one use back. */

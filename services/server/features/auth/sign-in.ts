@@ -7,7 +7,7 @@ import { ApiError } from '../../errors';
 import { domainOf, joinByDomain } from '../orgs/domains';
 import type { SignedInUser } from './authenticate';
 import { GUESSES_PER_CODE, issueCode, redeemCode } from './codes';
-import { refill, refund, spend, tally, type Limit } from './rate-limit';
+import { isSpent, refill, refund, spend, tally, type Limit } from './rate-limit';
 import { startSession } from './sessions';
 
 const limit = (name: string, max: number, windowMs: number, refusal: string): Limit => ({
@@ -55,8 +55,8 @@ export async function signIn(
   const domain = domainOf(email);
   // Counted as a miss before it is compared, so that guesses sent at once cannot outrun the count.
   await spend(ctx, [CLIENT_MISSES, client], [ADDRESS_DAILY_MISSES, email], [ADDRESS_MISSES, email]);
-  const domainTrusted = await tally(ctx, [DOMAIN_MISSES, domain]);
   if (!(await redeemCode(ctx, email, code))) {
+    await tally(ctx, [DOMAIN_MISSES, domain]);
     throw new ApiError(
       'invalid_code',
       'That code is wrong or has expired. Check it, or send a new one.',
@@ -64,9 +64,9 @@ export async function signIn(
   }
 
   await refund(ctx, [CLIENT_MISSES, client]);
-  await refund(ctx, [DOMAIN_MISSES, domain]);
   for (const used of [ADDRESS_CODES, ADDRESS_MISSES, ADDRESS_DAILY_MISSES])
     await refill(ctx, [used, email]);
+  const domainTrusted = !(await isSpent(ctx, [DOMAIN_MISSES, domain]));
   if (!domainTrusted) ctx.log.warn({ domain }, 'Auto-join is paused: too many wrong codes');
 
   const user = await saveUser(ctx, email, domainTrusted);
