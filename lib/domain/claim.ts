@@ -1,4 +1,5 @@
 import type { Affected } from '../matching/affected';
+import type { SourceId } from './vocabulary';
 
 export type CvssMetric = {
   version: '4.0' | '3.1' | '3.0' | '2.0';
@@ -56,5 +57,21 @@ export type Claim = {
   /** Public exploit code or a check for it. */
   exploit?: { title: string; maturity: 'mature' | 'poc'; publishedAt: string | null };
   /** What an article, a vendor or an agency says of attacks, with the words that say it. */
-  report?: { kind: ExploitationKind; at: string; title: string; sentence: string };
+  report?: {
+    kind: ExploitationKind;
+    at: string;
+    title: string;
+    sentence: string;
+    /** It looks back at old attacks, so `at` does not date them. */
+    retrospective?: true;
+  };
+};
+
+/** A claim as it is kept. */
+export type HeldClaim = Claim & {
+  source: SourceId;
+  /** When this version of it arrived. */
+  seenAt: string;
+  /** It was already old when its source was first read, so it alerts nobody. */
+  historic: boolean;
 };

@@ -44,13 +44,15 @@ create table cves (
   groups smallint not null default 0,
   activity_at timestamptz not null,
   noticed_at timestamptz not null default 'epoch',
-  revision bigint not null
+  revision bigint not null,
+  live_revision bigint not null default 0
 ) with (fillfactor = 85);
 create index cves_all on cves (score desc, activity_at desc, id) where groups & 1 <> 0;
 create index cves_kev on cves (score desc, activity_at desc, id) where groups & 2 <> 0;
 create index cves_critical on cves (score desc, activity_at desc, id) where groups & 4 <> 0;
 create index cves_zero_day on cves (score desc, activity_at desc, id) where groups & 8 <> 0;
 create index cves_high_epss on cves (score desc, activity_at desc, id) where groups & 16 <> 0;
+create index cves_watched on cves (id) where kev or is_zero_day;
 create index cves_unlisted on cves (id) where groups = 0;
 create index cves_by_activity on cves (activity_at) include (groups, noticed_at);
 create index cves_by_revision on cves (revision);
@@ -65,8 +67,8 @@ create table cve_cards (
   cvss_vector text,
   published_at timestamptz,
   kev_date_added date,
-  products json not null,
-  links json not null
+  products jsonb not null,
+  links jsonb not null
 );
 
 -- The rank is repeated here, so that a common word's many CVEs are ordered without a join.
@@ -91,6 +93,7 @@ create index cve_announcements_by_revision on cve_announcements (revision);
 create table cve_lookups (
   cve_id text collate "C" primary key,
   named_at timestamptz not null,
+  historic boolean not null,
   due_at timestamptz not null
 );
 

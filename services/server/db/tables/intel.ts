@@ -35,6 +35,8 @@ export type IntelTables = {
     noticed_at: Generated<Date>;
     /** The `intel_revision` at which its score, flags, maturity or affected products last changed. */
     revision: number;
+    /** The last such revision that came from news, and not from history being loaded. */
+    live_revision: Generated<number>;
   };
   cve_totals: { groups: number; total: number };
   /** A row for each of `cves`. */
@@ -52,8 +54,8 @@ export type IntelTables = {
   cve_search: { id: string; score: number; groups: number; activity_at: Date; words: string };
   /** What is worth an alert. History loaded for the first time adds no row. */
   cve_announcements: { revision: number; cve_id: string; kind: 'zero_day' | 'kev_added'; at: Date };
-  /** CVEs that KEV or a report names, whose CVE Program record is still to be fetched. */
-  cve_lookups: { cve_id: string; named_at: Date; due_at: Date };
+  /** CVEs that KEV or the news names, whose CVE Program record is still to be fetched. */
+  cve_lookups: { cve_id: string; named_at: Date; historic: boolean; due_at: Date };
   unnamed_reports: {
     url: string;
     source: SourceId;

@@ -1,0 +1,45 @@
+import type { Page } from '@/lib/contract/common';
+import type { Cve, listCves } from '@/lib/contract/cves';
+import type { Parsed } from '@/lib/contract/route';
+import { parseSearch } from '@/lib/domain/search';
+import { DAY, shift } from '@/lib/domain/time';
+import { readCursor, toPage } from '../../db/cursor';
+import type { OrgTx, PublicDb } from '../../db/database';
+import { orgCards } from './cards';
+import { inGroup } from './group-bits';
+import { rank, rankKey, type RankKey } from './ranking';
+
+/** The start of the last `days` of activity; null for all time, and when they hold no CVE. */
+export async function windowStart(
+  db: PublicDb,
+  days: number | undefined,
+  now: Date,
+): Promise<Date | null> {
+  if (!days) return null;
+  const start = shift(now, -days * DAY);
+  const newest = await db
+    .selectFrom('cves as c')
+    .select('activity_at')
+    .where(inGroup('all'))
+    .orderBy('activity_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return newest && newest.activity_at >= start ? start : null;
+}
+
+export async function listFeed(
+  tx: OrgTx,
+  { group, days, q, cursor, limit }: Parsed<typeof listCves, 'query'>,
+  now: Date,
+): Promise<Page<Cve>> {
+  const after = readCursor(cursor, rankKey);
+  const search = parseSearch(q ?? '');
+  const since = search || group === 'environment' ? null : await windowStart(tx.public, days, now);
+  const { items: ids, nextCursor } = toPage(
+    await rank(tx, { group, since, search, after, limit: limit + 1 }),
+    limit,
+    (row): RankKey => [row.score, row.activity_at.toISOString(), row.id],
+    (row) => row.id,
+  );
+  return { items: await orgCards(tx, ids, now), nextCursor };
+}

@@ -1,0 +1,112 @@
+import { sql } from 'kysely';
+import type { FeedSummary, getFeedSummary } from '@/lib/contract/cves';
+import type { Parsed } from '@/lib/contract/route';
+import type { SourceStatus } from '@/lib/contract/sources';
+import type { PublicGroup } from '@/lib/domain/groups';
+import { CORE_SOURCE_IDS } from '@/lib/domain/source-status';
+import { shift } from '@/lib/domain/time';
+import { currentSince } from '@/lib/domain/zero-day';
+import type { OrgTx } from '../../db/database';
+import { orgCards } from './cards';
+import { NEWS_AGE } from './cve-rows';
+import { windowStart } from './feed';
+import { GROUP_BITS, inGroup } from './group-bits';
+import { sourceStatuses } from './source-states';
+import { recentReports } from './unnamed-reports';
+
+const MOST_URGENT = 20;
+/** Each source's rough share of a first load. */
+const LOAD_SHARES: Record<string, number> = { kev: 0.02, epss: 0.08, nvd: 0.9 };
+
+async function countGroups(tx: OrgTx, since: Date | null): Promise<FeedSummary['counts']> {
+  const totals = since
+    ? sql`select groups, count(*) as total from cves where activity_at >= ${since} group by groups`
+    : sql`select groups, total from cve_totals`;
+  const { rows } = await sql<{ groups: number; total: number }>`${totals}`.execute(tx.db);
+  const { rows: matched } = await sql<{ total: number }>`
+    select count(*) as total from org_cve_matches m
+    where org_id = ${tx.orgId} and not exists (select from cves where id = m.cve_id and groups = 0)`.execute(
+    tx.db,
+  );
+  const count = (group: PublicGroup) =>
+    rows.reduce((sum, { groups, total }) => sum + (groups & GROUP_BITS[group] ? total : 0), 0);
+  return {
+    all: count('all'),
+    environment: matched[0]?.total ?? 0,
+    kev: count('kev'),
+    critical: count('critical'),
+    zero_day: count('zero_day'),
+    high_epss: count('high_epss'),
+  };
+}
+
+async function countNew(tx: OrgTx, visit: Date, since: Date | null): Promise<number> {
+  // Only recent activity is ever noticed late, which lets the index on activity find these.
+  const oldest = Math.max(shift(visit, -NEWS_AGE).getTime(), since?.getTime() ?? 0);
+  const { total } = await tx.db
+    .selectFrom('cves as c')
+    .select((eb) => eb.fn.countAll<number>().as('total'))
+    .where(inGroup('all'))
+    .where('activity_at', '>=', new Date(oldest))
+    .where('noticed_at', '>', visit)
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
+async function urgentIds(tx: OrgTx, now: Date): Promise<string[]> {
+  const rows = await tx.db
+    .selectFrom('cves as c')
+    .innerJoin('org_cve_matches as m', 'm.cve_id', 'c.id')
+    .select('c.id')
+    .where('m.org_id', '=', tx.orgId)
+    .where(inGroup('zero_day'))
+    .where('exploited_at', '>=', currentSince(now))
+    .orderBy('score', 'desc')
+    .orderBy('activity_at', 'desc')
+    .orderBy('c.id')
+    .limit(MOST_URGENT)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+function loadingOf(core: SourceStatus[]): FeedSummary['loading'] {
+  const waiting = core.filter(
+    ({ status, lastSuccessAt, progress }) => status === 'pending' || (!lastSuccessAt && progress),
+  );
+  if (waiting.length === 0) return null;
+  const left = waiting.reduce(
+    (sum, { id, progress }) => sum + (LOAD_SHARES[id] ?? 0) * (1 - (progress?.done ?? 0)),
+    0,
+  );
+  const label =
+    waiting.find(({ progress }) => progress)?.progress?.label ?? 'Contacting the sources';
+  return { label, done: Math.max(0, Number((1 - left).toFixed(3))) };
+}
+
+export async function summarizeFeed(
+  tx: OrgTx,
+  { days, since: visit }: Parsed<typeof getFeedSummary, 'query'>,
+  now: Date,
+): Promise<FeedSummary> {
+  const since = await windowStart(tx.public, days, now);
+  const counts = await countGroups(tx, since);
+  const core = (await sourceStatuses(tx.public, now)).filter(({ id }) =>
+    CORE_SOURCE_IDS.includes(id),
+  );
+  return {
+    asOf: now.toISOString(),
+    days: (since && days) ?? null,
+    fellBack: days !== undefined && !since && counts.all > 0,
+    counts,
+    newCount: visit ? await countNew(tx, new Date(visit), since) : 0,
+    actNow: await orgCards(tx, await urgentIds(tx, now), now),
+    reportedWithoutCve: await recentReports(tx.public, now),
+    updatedAt:
+      core
+        .flatMap(({ lastSuccessAt }) => lastSuccessAt ?? [])
+        .sort()
+        .at(-1) ?? null,
+    loading: loadingOf(core),
+    warnings: core.filter(({ status }) => status === 'stale' || status === 'failing'),
+  };
+}
