@@ -38,7 +38,8 @@ export function parseSearch(typed: string): Search | null {
 
   const partial = PARTIAL_ID.exec(text);
   if (partial) {
-    const [, year = partial[2], number] = partial;
+    const [, namedYear, bareYear, number] = partial;
+    const year = namedYear ?? bareYear;
     return { kind: 'idPrefix', prefix: `CVE-${year}${number === undefined ? '' : `-${number}`}` };
   }
   const ids = (text.match(ID_IN_TEXT) ?? []).flatMap((found) => parseCveId(found) ?? []);
