@@ -27,12 +27,15 @@ export function* catalogPages<Cursor>(
   yield { claims: last, rejected, newestAt, next, ...(listedEverything && { listedEverything }) };
 }
 
+/** `records` counts the readable entries, also those that name no CVE. */
+export type Index = Catalog & { records: number };
+
 export type IndexCursor = { version?: FileVersion; count?: number };
 
 /** Pulls a source that is one file of records, with no count to check it by. */
 export function pullIndex(
   request: DownloadRequest,
-  read: (text: string, now: Date) => Catalog & { records: number },
+  read: (text: string, now: Date) => Index,
 ): Source<IndexCursor>['pull'] {
   return async function* (io, from) {
     const file = await downloadIfChanged(io, request, from?.version);

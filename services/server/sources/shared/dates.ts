@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY } from '@/lib/domain/time';
 
 const ISO = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:?\d\d)?)?$/i;
 
@@ -32,3 +33,6 @@ export function latest(instants: (string | null | undefined)[]): string | undefi
   for (const value of instants) if (value && (!newest || value > newest)) newest = value;
   return newest;
 }
+
+/** How far back a vendor's advisories are read at first. */
+export const ADVISORY_HISTORY = 90 * DAY;

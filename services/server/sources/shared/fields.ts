@@ -6,6 +6,8 @@ import { listOf } from './records';
 const MAX_REFERENCES = 40;
 const KEY_TAG = /patch|vendor.advisory|mitigation|exploit/i;
 
+export const MAX_FIXES = 100;
+
 export const cveId = z.string().transform((text, context) => {
   const id = isCveId(text) ? text : parseCveId(text);
   if (!id) context.addIssue({ code: 'custom', message: 'is not a CVE id' });
