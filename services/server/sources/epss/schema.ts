@@ -7,11 +7,13 @@ import type { EpssScore } from '../source';
 const COLUMNS = 'cve,epss,percentile';
 
 const probability = z.number().min(0).max(1);
-const score = z.object({
-  cveId: z.string().refine(isCveId, 'is not a CVE id'),
-  epss: probability,
-  percentile: probability,
-});
+const score = z.compile(
+  z.object({
+    cveId: z.string().refine(isCveId, 'is not a CVE id'),
+    epss: probability,
+    percentile: probability,
+  }),
+);
 
 /** The file quotes nothing, so a row is split on commas. */
 export function readEpssRow(line: string): EpssScore {

@@ -62,6 +62,9 @@ const record = z.object({
 });
 type NvdCve = z.infer<typeof record>['cve'];
 
+/** Generated code reads the history's 400,000 records faster than zod's interpreter. */
+const compiledRecord = z.compile(record);
+
 /** NVD names a scorer by an e-mail address or a UUID. */
 function scorer(source: string | undefined, cve: NvdCve): Pick<CvssMetric, 'author' | 'provider'> {
   if (source === NIST) return { author: 'nist', provider: 'NIST' };
@@ -96,7 +99,7 @@ function affectedOf({ affected, configurations, sourceIdentifier }: NvdCve): Aff
 
 /** One entry of `vulnerabilities`, from a feed file or the API. */
 export function readNvdRecord(entry: unknown): Claim {
-  const { cve } = record.parse(entry);
+  const { cve } = compiledRecord.parse(entry);
   const decisions = cve.metrics?.ssvcV203;
   const ssvc = decisions?.find(({ source }) => source === CISA) ?? decisions?.[0];
   return {
