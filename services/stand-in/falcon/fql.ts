@@ -6,7 +6,7 @@ export type Filter = (record: Wire) => boolean;
 /** The fields that a list can be filtered by, each with its path in a record. */
 export type Fields = Record<string, string>;
 
-const VALUE = String.raw`'[^'*]*'|true|false`;
+const VALUE = String.raw`'[^'*]*'|true|false|null`;
 const TERM = new RegExp(
   String.raw`^([\w.]+):(!|>=|<=|>|<)?(${VALUE}|\[(?:${VALUE})(?:,(?:${VALUE}))*\])$`,
 );
@@ -32,7 +32,7 @@ function parseTerm(term: string, fields: Fields): Filter {
     return (record) => inRange(Date.parse(String(valueOf(record))) - bound);
   }
   const wanted = new Set(values);
-  return (record) => wanted.has(valueOf(record)) !== (operator === '!');
+  return (record) => wanted.has(valueOf(record) ?? null) !== (operator === '!');
 }
 
 /** The part of Falcon's query language that joins terms with `+`. Anything else is refused. */

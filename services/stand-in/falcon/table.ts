@@ -16,6 +16,9 @@ export type Place = { time: number; serial: number; offset: number };
 export type Row = { key: string; record: Wire; host: number };
 export type Selection = { filter: Filter; sortBy: string; limit: number; after?: Place };
 
+/** Records without the time that is sorted by come last. */
+const UNDATED = Number.MAX_SAFE_INTEGER;
+
 /** The records of one of a tenant's lists, by key (a CVE, a program, an alert) and host. */
 export class Table {
   private readonly runs: Run[] = [];
@@ -49,7 +52,7 @@ export class Table {
   } {
     const matching = this.runs
       .filter((run) => run.holes.size < run.count && filter(run.record))
-      .map((run) => ({ run, time: Date.parse(String(run.record[sortBy])) }))
+      .map((run) => ({ run, time: Date.parse(String(run.record[sortBy])) || UNDATED }))
       .sort((a, b) => a.time - b.time);
     const total = matching.reduce((sum, { run }) => sum + run.count - run.holes.size, 0);
     const rows: Row[] = [];

@@ -7,6 +7,7 @@ import { changedSince, probeList, readList, type List } from './paging';
 
 const ALERTS: List = {
   orderedBy: 'created_timestamp',
+  resumable: true,
   changesComeLast: false,
   pageSize: 1000,
   call: (body) => ({ scope: 'Alerts', path: '/alerts/combined/alerts/v1', body }),

@@ -2,13 +2,15 @@ import { z } from 'zod';
 import type { ObservedSoftware } from '../connector';
 import { distributionFormat, lenient, readRecords, text } from '../records';
 import type { FalconApi, FalconModule } from './api';
-import { changedSince, notBefore, probeList, readList, type List } from './paging';
+import { changedSince, probeList, readList, type List } from './paging';
 import { platformOf } from './platform';
 
 const CHANGED_AT = 'last_updated_timestamp';
 const APPLICATIONS: List = {
   orderedBy: CHANGED_AT,
-  changesComeLast: true,
+  // A program that was only seen running, never installed, has no such time.
+  resumable: false,
+  changesComeLast: false,
   pageSize: 1000,
   call: (page) => ({
     scope: 'Assets',
@@ -16,8 +18,8 @@ const APPLICATIONS: List = {
     query: { ...page, facet: 'host_info' },
   }),
 };
-/** Discover requires a filter. */
-const EVERYTHING = notBefore(CHANGED_AT, new Date('2000-01-01'));
+/** Discover requires a filter. This one leaves out bare executables, which cannot be matched. */
+const NAMED = 'name:!null';
 
 const application = z.object({
   name: text,
@@ -26,7 +28,7 @@ const application = z.object({
   host: lenient(z.object({ aid: text, platform_name: text, os_version: text })),
 });
 
-/** Rows for a bare executable have no name, and those of a host without a sensor no `aid`. */
+/** A host without a sensor has no `aid`, and is not one of our assets. */
 function toSoftware(record: z.output<typeof application>): ObservedSoftware | [] {
   const { name, vendor = '', version = '', host } = record;
   if (!name || !host?.aid) return [];
@@ -42,10 +44,10 @@ export function discover(api: FalconApi): FalconModule {
     label: 'Installed software (Discover)',
     provides: 'software',
     incremental: true,
-    probe: () => probeList(api, APPLICATIONS, [EVERYTHING]),
+    probe: () => probeList(api, APPLICATIONS, [NAMED]),
     async *read({ since }) {
-      const which = since ? changedSince(CHANGED_AT, since) : EVERYTHING;
-      for await (const { records, total } of readList(api, APPLICATIONS, [which])) {
+      const which = since ? [NAMED, changedSince(CHANGED_AT, since)] : [NAMED];
+      for await (const { records, total } of readList(api, APPLICATIONS, which)) {
         const { items, rejected } = readRecords(records, application, 'id');
         yield { software: items.flatMap(toSoftware), rejected, total };
       }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { UpstreamError } from '../../net/upstream-error';
 import type { ObservedAsset, ObservedPage } from '../connector';
 import { identifier, instant, lenient, readRecords, text } from '../records';
 import { CursorExpired, type Call, type FalconApi, type FalconModule } from './api';
@@ -63,16 +64,19 @@ async function scroll(api: FalconApi): Promise<{ ids: string[]; total: number }>
 
 /** The scroll moves on at Falcon's end, so a retry after a lost reply skips a page: count them. */
 async function allHostIds(api: FalconApi): Promise<string[]> {
-  for (let attempt = 1; ; attempt++) {
-    const isLast = attempt === SCROLL_TRIES;
+  let failure: UpstreamError | undefined;
+  for (let attempt = 0; attempt < SCROLL_TRIES; attempt++) {
     try {
       const { ids, total } = await scroll(api);
-      if (ids.length >= total) return ids;
-      if (isLast) throw endedEarly(SCOPE, ids.length, total);
+      if (ids.length < total) failure = endedEarly(SCOPE, ids.length, total);
+      // An earlier try showed that there are hosts, so an empty list is not believed after it.
+      else if (ids.length > 0 || !failure) return ids;
     } catch (error) {
-      if (isLast || !(error instanceof CursorExpired)) throw error;
+      if (!(error instanceof CursorExpired)) throw error;
+      failure = error;
     }
   }
+  throw failure;
 }
 
 async function* readHosts(api: FalconApi): AsyncGenerator<ObservedPage> {

@@ -6,11 +6,14 @@ import { CursorExpired, type Call, type FalconApi, type Reply } from './api';
 /** Falcon indexes a change some time after it is stamped, and its clock is not ours. */
 const OVERLAP_MS = 5 * MINUTE;
 const MAX_STALLED_RESTARTS = 2;
+/** The share of a list that may be replaced behind the cursor during a read. */
+const CHURN = 0.001;
 
 /** A list that is paged by an `after` cursor. */
 export type List = {
-  /** The time that orders it, from which a read resumes when its cursor has expired. */
   orderedBy: string;
+  /** Whether every record has that time, so that a read can go on from it when its cursor expires. */
+  resumable: boolean;
   /** Whether a changed record moves to the end, so that a whole read meets all that `total` counts. */
   changesComeLast: boolean;
   pageSize: number;
@@ -21,7 +24,7 @@ export type List = {
 export type RawPage = { records: unknown[]; total?: number };
 
 /** The filter term for a time at or after `date`, cut to whole seconds. */
-export function notBefore(field: string, date: Date): string {
+function notBefore(field: string, date: Date): string {
   return `${field}:>='${date.toISOString().slice(0, 19)}Z'`;
 }
 
@@ -71,7 +74,8 @@ async function* follow(api: FalconApi, list: List, terms: string[]): AsyncGenera
     // It is awaited in the next round, unless the reader stops first.
     pending?.catch(() => {});
     if (!isEmpty) yield { records: resources, total };
-    const isShort = Number.isFinite(expected) && read < expected;
+    const slack = list.changesComeLast ? 0 : Math.floor(expected * CHURN);
+    const isShort = Number.isFinite(expected) && read + slack < expected;
     if (!pending && isShort && (isEmpty || list.changesComeLast)) {
       throw endedEarly(first.scope, read, expected);
     }
@@ -84,27 +88,28 @@ function lastTime(records: unknown[], field: string): string | undefined {
   return timeOf(records.findLast(timeOf));
 }
 
-/** Every record that matches all `terms`. After a restart, those of one second come again. */
+/** Every record that matches all `terms`. After an expired cursor, some come a second time. */
 export async function* readList(
   api: FalconApi,
   list: List,
   terms: string[],
 ): AsyncGenerator<RawPage> {
-  let reached: string | undefined;
-  let isFirst = true;
-  for (let stalls = 0; ;) {
-    const from = reached;
+  let reached = '';
+  let [pages, stalls] = [0, 0];
+  while (stalls <= MAX_STALLED_RESTARTS) {
+    const [from, pagesBefore] = [reached, pages];
     try {
       const resume = from ? [notBefore(list.orderedBy, new Date(from))] : [];
       for await (const { records, total } of follow(api, list, [...terms, ...resume])) {
-        reached = lastTime(records, list.orderedBy) ?? reached;
-        yield { records, total: isFirst ? total : undefined };
-        isFirst = false;
+        if (list.resumable) reached = lastTime(records, list.orderedBy) ?? reached;
+        yield { records, total: pages++ === 0 ? total : undefined };
       }
-      return;
+      // A restart meets at least the last record read, so an empty one is not the list's end.
+      if (pages === 0 || pages > pagesBefore) return;
     } catch (error) {
-      stalls = (reached ?? '') > (from ?? '') ? 0 : stalls + 1;
-      if (!(error instanceof CursorExpired) || stalls > MAX_STALLED_RESTARTS) throw error;
+      if (!(error instanceof CursorExpired)) throw error;
     }
+    stalls = reached > from ? 0 : stalls + 1;
   }
+  throw new CursorExpired();
 }

@@ -8,6 +8,7 @@ import { toFinding, vulnerability } from './spotlight-record';
 
 const VULNERABILITIES: List = {
   orderedBy: 'updated_timestamp',
+  resumable: true,
   changesComeLast: true,
   pageSize: 2000,
   call: (page) => ({
