@@ -2,7 +2,11 @@ import { DAY } from './time';
 import type { FindingStatus } from './vocabulary';
 
 /** What the tool last said. `out_of_scope`: it no longer looks, which is not a fix. */
-export type ToolState = 'open' | 'suppressed' | 'fixed' | 'out_of_scope';
+export const TOOL_STATES = ['open', 'suppressed', 'fixed', 'out_of_scope'] as const;
+export type ToolState = (typeof TOOL_STATES)[number];
+
+/** How long a closed finding is kept: enough for a report on the past year. */
+export const KEPT_CLOSED = 400 * DAY;
 
 export const RESOLUTIONS = ['fixed', 'by_hand', 'out_of_scope'] as const;
 export type Resolution = (typeof RESOLUTIONS)[number];

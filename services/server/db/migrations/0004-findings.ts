@@ -100,7 +100,7 @@ create table flaws (
   primary key (org_id, id)
 ) with (fillfactor = 70);
 create index flaws_by_rank on flaws (org_id, rank, id);
-create index flaws_by_subject on flaws (org_id, subject);
+create index flaws_by_subject on flaws (subject, org_id);
 call isolate('flaws');
 
 create table flaw_cves (
@@ -110,7 +110,7 @@ create table flaw_cves (
   primary key (org_id, cve_id, flaw_id),
   foreign key (org_id, flaw_id) references flaws on delete cascade
 );
-create index flaw_cves_by_flaw on flaw_cves (org_id, flaw_id);
+create index flaw_cves_by_flaw on flaw_cves (flaw_id, org_id);
 call isolate('flaw_cves');
 
 create table subject_assets (
@@ -153,8 +153,10 @@ create table findings (
   primary key (org_id, id),
   foreign key (org_id, asset_id) references assets
 );
-create index findings_by_flaw on findings (org_id, flaw_id, status, asset_id);
-create index findings_by_asset on findings (org_id, asset_id);
+-- These do not begin with org_id: while a first sync outgrows the statistics, the planner would take
+-- "this organization" for a few rows and walk all of them in search of each id.
+create index findings_by_flaw on findings (flaw_id, status, asset_id, org_id);
+create index findings_by_asset on findings (asset_id, org_id);
 call isolate('findings');
 
 create table finding_history (
@@ -222,7 +224,7 @@ create table asset_software (
   primary key (org_id, software_id, asset_id, module),
   foreign key (org_id, asset_id) references assets
 );
-create index asset_software_by_asset on asset_software (org_id, asset_id);
+create index asset_software_by_asset on asset_software (asset_id, module, org_id);
 call isolate('asset_software');
 
 create table inventory_revisions (

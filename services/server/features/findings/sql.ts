@@ -1,6 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
+import { isPresent, TOOL_STATES } from '@/lib/domain/finding-lifecycle';
+import type { FindingStatus } from '@/lib/domain/vocabulary';
 import type { OrgTx, TenantTables } from '../../db/database';
 import { toJson } from '../../db/json';
+
+export const UNRESOLVED: FindingStatus[] = ['open', 'in_progress', 'accepted'];
+export const PRESENT = TOOL_STATES.filter(isPresent);
 
 /** The right side of `column = …` for a list of any length, sent as one parameter. */
 export function anyOf<T>(values: Iterable<T>): RawBuilder<T> {
@@ -12,7 +17,7 @@ export function rowsOf(table: keyof TenantTables, rows: object[]): RawBuilder<un
   return sql`json_populate_recordset(null::${sql.id(table)}, ${toJson(rows)})`;
 }
 
-export function columnsOf(names: readonly string[], table?: string): RawBuilder<unknown> {
+function columnsOf(names: readonly string[], table?: string): RawBuilder<unknown> {
   return sql.join(names.map((name) => (table ? sql.id(table, name) : sql.id(name))));
 }
 

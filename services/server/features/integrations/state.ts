@@ -3,6 +3,8 @@ import { DAY } from '@/lib/domain/time';
 import type { Tool } from '@/lib/domain/vocabulary';
 import type { OrgTx, TenantTables } from '../../db/database';
 
+export const ENABLED = ['ok', 'failing'] as const;
+
 export type IntegrationRow = Selectable<TenantTables['integrations']>;
 export type ModuleRow = Selectable<TenantTables['integration_modules']>;
 
@@ -40,6 +42,6 @@ export function isStale(tool: ToolState | undefined, moduleId: string, now: Date
   const module = tool?.modules.find((candidate) => candidate.module === moduleId);
   if (tool?.status !== 'ok' || !module) return true;
   if (module.status === 'unavailable' || module.status === 'failing') return true;
-  if (module.empty_since) return true;
+  if (module.empty_since || (module.status === 'pending' && module.read_at)) return true;
   return module.read_at !== null && now.getTime() - module.read_at.getTime() > DAY;
 }

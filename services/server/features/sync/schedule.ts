@@ -1,0 +1,96 @@
+import type { Tool } from '@/lib/domain/vocabulary';
+import type { Context } from '../../context';
+import type { OrgTx } from '../../db/database';
+import { ApiError } from '../../errors';
+import { derivedId } from '../findings/ids';
+import { lockFindings } from '../findings/lock';
+import { followsWatchlist } from '../integrations/connection';
+import { ENABLED, type IntegrationRow } from '../integrations/state';
+import { watchlist } from '../intel/read';
+import { activeOrgIds } from '../orgs/directory';
+
+export function syncKey(orgId: string, tool: Tool): string {
+  return `${orgId}:${tool}`;
+}
+
+export function digestOf(cveIds: string[]): string {
+  return derivedId([...cveIds].sort());
+}
+
+/** A sync that was cut short is still marked as running, and so is due again. */
+export function isDue(row: IntegrationRow, now: Date, watchlistDigest: string): boolean {
+  if (row.status === 'disabled') return false;
+  if (row.requested || row.running_since) return true;
+  if (row.status === 'unconfigured') return false;
+  if (!row.due_at || row.due_at <= now) return true;
+  return followsWatchlist(row.tool, row.filters) && row.watchlist_digest !== watchlistDigest;
+}
+
+/** An organization can be deleted at any moment of its background work, which then simply ends. */
+export async function unlessOrgDeleted<T>(work: () => Promise<T>): Promise<T | undefined> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'not_found') return undefined;
+    throw error;
+  }
+}
+
+export async function inEachOrg<T>(
+  ctx: Context,
+  work: (tx: OrgTx) => Promise<T[]>,
+  orgIds?: string[],
+): Promise<T[]> {
+  const results: T[] = [];
+  for (const orgId of orgIds ?? (await activeOrgIds(ctx)))
+    results.push(...((await unlessOrgDeleted(() => ctx.db.withOrg(orgId, work))) ?? []));
+  return results;
+}
+
+function integrationsOf(tx: OrgTx): Promise<IntegrationRow[]> {
+  return tx.db.selectFrom('integrations').selectAll().where('org_id', '=', tx.orgId).execute();
+}
+
+export async function dueSyncs(ctx: Context, orgIds?: string[]): Promise<string[]> {
+  const rows = await inEachOrg(ctx, integrationsOf, orgIds);
+  if (rows.length === 0) return [];
+  const digest = digestOf(await watchlist(ctx.db.public, ctx.now()));
+  return rows
+    .filter((row) => isDue(row, ctx.now(), digest))
+    .map((row) => syncKey(row.org_id, row.tool));
+}
+
+/** For when CVEs have changed, so that a tool is asked at once for one that entered the watchlist. */
+export async function wakeDueSyncs(ctx: Context, orgId: string): Promise<void> {
+  await ctx.queue.wake('sync', await dueSyncs(ctx, [orgId]));
+}
+
+/** Makes the organization's enabled integrations due. Wake them after the commit. */
+export async function requestSyncs(tx: OrgTx): Promise<Tool[]> {
+  await lockFindings(tx);
+  const rows = await tx.db
+    .updateTable('integrations')
+    .set({ requested: true })
+    .where('org_id', '=', tx.orgId)
+    .where('status', 'in', ENABLED)
+    .returning('tool')
+    .execute();
+  return rows.map(({ tool }) => tool);
+}
+
+/** Starts a sync of every enabled integration, whatever the schedule. Returns how many. */
+export async function requestAllSyncs(ctx: Context): Promise<number> {
+  const keys = await inEachOrg(ctx, async (tx) =>
+    (await requestSyncs(tx)).map((tool) => syncKey(tx.orgId, tool)),
+  );
+  await ctx.queue.wake('sync', keys);
+  return keys.length;
+}
+
+export type FailedSync = { orgId: string; tool: Tool; error: string };
+
+export async function failedSyncs(ctx: Context): Promise<FailedSync[]> {
+  return (await inEachOrg(ctx, integrationsOf))
+    .filter(({ status }) => status === 'failing')
+    .map(({ org_id, tool, last_error }) => ({ orgId: org_id, tool, error: last_error ?? '' }));
+}
