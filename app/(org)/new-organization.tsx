@@ -1,0 +1,1 @@
+export { NewOrgScreen as default } from '@/components/orgs/create-org';

@@ -1,0 +1,44 @@
+import { Link, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { useTheme } from './theme';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
+  /** A screen of the app; makes this a link. */
+  href?: Href;
+  style?: ViewStyle;
+  /** Added while pressed or hovered. */
+  activeStyle?: ViewStyle;
+  children: ReactNode;
+};
+
+/** Anything that can be tapped: at least 44 points high, and visibly pressed. */
+export function Touchable({ href, style, activeStyle, ...rest }: TouchableProps): ReactNode {
+  const { tw } = useTheme();
+  const [pressed, setPressed] = useState(false);
+  const [hovered, setHovered] = useState(false);
+  const active = (pressed || hovered) && !rest.disabled;
+  const pressable = (
+    <Pressable
+      role={href ? 'link' : 'button'}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...rest}
+      // Link accepts only a plain object as its child's style.
+      style={{
+        ...tw('min-h-11', rest.disabled && 'opacity-50'),
+        ...style,
+        ...(active && (activeStyle ?? tw('bg-sunken'))),
+      }}
+    />
+  );
+  return href && !rest.disabled ? (
+    <Link href={href} asChild>
+      {pressable}
+    </Link>
+  ) : (
+    pressable
+  );
+}
