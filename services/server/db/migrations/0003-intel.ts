@@ -81,6 +81,13 @@ create table cve_search (
 );
 create index cve_search_words on cve_search using gin (words);
 
+-- No plan needs statistics on these, and gathering them took a fifth of a first load. Without
+-- them a search also always starts from its index.
+alter table cve_claims alter body set statistics 0, alter ref set statistics 0;
+alter table cve_search alter words set statistics 0;
+alter table cve_cards alter title set statistics 0, alter description set statistics 0,
+  alter cvss_vector set statistics 0, alter products set statistics 0, alter links set statistics 0;
+
 create table cve_announcements (
   revision bigint not null,
   cve_id text collate "C" not null,

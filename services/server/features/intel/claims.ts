@@ -31,13 +31,19 @@ export async function readClaimRows(
   return byCve;
 }
 
-export function saveClaimRows(rows: ClaimRow[]): RawBuilder<unknown> {
+export function saveClaimRows(rows: ClaimRow[], now: Date): RawBuilder<unknown> {
   // JSON holds no line break, so the bodies travel as lines and are neither escaped nor parsed.
   const bodies = rows.map(({ body }) => body).join('\n');
-  const heads = rows.map((row) => ({ ...row, body: undefined }));
+  const heads = rows.map(({ cve_id, source, ref, withdrawn, historic }) => ({
+    cve_id,
+    source,
+    ref,
+    withdrawn,
+    historic,
+  }));
   return sql`
     insert into cve_claims (cve_id, source, ref, body, withdrawn, historic, seen_at)
-    select cve_id, source, ref, string_to_table, withdrawn, historic, seen_at
+    select cve_id, source, ref, string_to_table, withdrawn, historic, ${now}
     from rows from (${rowsOf('cve_claims', heads)}, string_to_table(${bodies}, chr(10)))
     on conflict (cve_id, source, ref) do update set body = excluded.body,
       withdrawn = excluded.withdrawn, historic = excluded.historic, seen_at = excluded.seen_at`;

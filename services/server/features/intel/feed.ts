@@ -46,7 +46,7 @@ export async function listFeed(
   const { items: ids, nextCursor } = toPage(
     await rank(tx, { group, since, search, after, limit: limit + 1 }),
     limit,
-    (row): RankKey => [row.score, row.activity_at.toISOString(), row.id],
+    (row): RankKey => [row.score, row.activity_at.getTime(), row.id],
     (row) => row.id,
   );
   return { items: await orgCards(tx, ids, now), nextCursor };

@@ -4,7 +4,7 @@ import { HOUR, MINUTE, shift } from '@/lib/domain/time';
 import { startOfDay } from '@/lib/domain/zero-day';
 import type { Context } from '../../context';
 import { UpstreamError } from '../../net/upstream-error';
-import { SOURCES } from '../../sources/registry';
+import { cvelist } from '../../sources/cvelist';
 import { inPieces } from '../../sources/shared/pages';
 import { wakeFollowers } from './follow-up';
 import { sourceIo } from './run-source';
@@ -17,7 +17,13 @@ const RETRY = { unreachable: 5 * MINUTE, unreadable: 6 * HOUR };
 
 /** Notes that the CVE Program had no record. Its date lets any real record replace it. */
 function absent(cveId: string): Claim {
-  return { cveId, ref: '', updatedAt: startOfDay('1970-01-01'), url: '', state: 'reserved' };
+  return {
+    cveId,
+    ref: '',
+    updatedAt: startOfDay('1970-01-01'),
+    url: cvelist.homepage,
+    state: 'reserved',
+  };
 }
 
 export function dueLookups(
@@ -44,8 +50,6 @@ async function postpone(ctx: Context, ms: number, cveId?: string): Promise<void>
 
 /** Fetches the CVE Program's records of CVEs that KEV or the news names, newest first. */
 export async function runLookups(ctx: Context, signal: AbortSignal): Promise<void> {
-  const source = SOURCES.find(({ lookup }) => lookup);
-  if (!source) return;
   const io = sourceIo(ctx, signal);
   const limit = pLimit(AT_ONCE);
   let unreachable = false;
@@ -53,7 +57,7 @@ export async function runLookups(ctx: Context, signal: AbortSignal): Promise<voi
   async function fetchRecord(cveId: string): Promise<Claim[]> {
     if (unreachable) return [];
     try {
-      return [(await source?.lookup?.(io, cveId)) ?? absent(cveId)];
+      return [(await cvelist.lookup?.(io, cveId)) ?? absent(cveId)];
     } catch (error) {
       if (!(error instanceof UpstreamError)) throw error;
       ctx.log.warn({ cveId, reason: error.message }, 'A CVE record could not be fetched');
@@ -68,7 +72,7 @@ export async function runLookups(ctx: Context, signal: AbortSignal): Promise<voi
     const answered = batch.filter((_, index) => found[index]?.length).map(({ cve_id }) => cve_id);
     const { revised } = await storeRecords(
       ctx,
-      source.id,
+      cvelist.id,
       { claims: found.flat() },
       {
         signal,

@@ -8,7 +8,11 @@ import { inGroup } from './group-bits';
 
 // Puts CVEs in an organization's order: score, then the newer activity, then the id.
 
-export const rankKey = z.tuple([z.int().min(0).max(100), z.iso.datetime(), z.string().max(40)]);
+export const rankKey = z.tuple([
+  z.int().min(0).max(100),
+  z.int().min(-1e13).max(1e14),
+  z.string().max(40),
+]);
 export type RankKey = z.infer<typeof rankKey>;
 export type Ranked = { id: string; score: number; activity_at: Date };
 
@@ -31,7 +35,7 @@ const ORDER = sql`order by score desc, activity_at desc, id`;
 function isAfter(after: RankKey | null, bonus: number): Sql {
   if (!after) return sql`true`;
   const [score, activityAt, id] = after;
-  const key = sql`(${score - bonus}::smallint, ${activityAt}::timestamptz)`;
+  const key = sql`(${score - bonus}::smallint, ${new Date(activityAt)}::timestamptz)`;
   return sql`(c.score, c.activity_at) <= ${key} and ((c.score, c.activity_at) < ${key} or c.id > ${id})`;
 }
 

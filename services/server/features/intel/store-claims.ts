@@ -106,7 +106,10 @@ async function rebuild(write: Write, touched: Map<string, Touched>): Promise<voi
     return { card, search: { id, score, groups, activity_at, words } };
   });
   await executeTogether(write, [
-    saveClaimRows([...touched.values()].flatMap(({ changed }) => changed)),
+    saveClaimRows(
+      [...touched.values()].flatMap(({ changed }) => changed),
+      write.now,
+    ),
     upsert('cves', rows),
     upsert(
       'cve_cards',
