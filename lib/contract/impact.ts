@@ -99,8 +99,15 @@ export const impactSummary = z.object({
   /** Matched zero-days and KEV CVEs. */
   cves: z.number(),
   currentZeroDays: z.number(),
-  /** One row for each tool, connected or not: its assets that match any of those CVEs. */
-  byTool: z.array(z.object({ tool: z.enum(TOOLS), connected: z.boolean(), assets: z.number() })),
+  /** One row for each tool, connected or not. `matches` counts pairs of a CVE and an asset. */
+  byTool: z.array(
+    z.object({
+      tool: z.enum(TOOLS),
+      connected: z.boolean(),
+      cves: z.number(),
+      matches: z.number(),
+    }),
+  ),
   /** True while new CVEs or software are still being compared. */
   checking: z.boolean(),
   /** When the assets were last compared with the CVEs; null before the first time. */

@@ -1,3 +1,8 @@
-import type { Task } from './task';
+import { deliverMail, waitingMail } from '../features/notifications/deliver';
+import { orgTask } from './org-task';
 
-export const deliver: Task = { concurrency: 1, due: async () => [], run: async () => {} };
+export const deliver = orgTask(
+  4,
+  async (tx, now) => (await waitingMail(tx, now)).length > 0,
+  deliverMail,
+);

@@ -1,3 +1,8 @@
-import type { Task } from './task';
+import { digestDue, sendDigest } from '../features/notifications/digest';
+import { orgTask } from './org-task';
 
-export const digest: Task = { concurrency: 1, due: async () => [], run: async () => {} };
+export const digest = orgTask(
+  1,
+  async (tx, now) => (await digestDue(tx, now)) !== null,
+  sendDigest,
+);

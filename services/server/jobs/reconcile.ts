@@ -1,3 +1,4 @@
-import type { Task } from './task';
+import { needsReconciling, reconcileOrg } from '../features/impact/reconcile';
+import { orgTask } from './org-task';
 
-export const reconcile: Task = { concurrency: 1, due: async () => [], run: async () => {} };
+export const reconcile = orgTask(4, needsReconciling, reconcileOrg);
