@@ -59,7 +59,7 @@ type Month = { releasedAt: string; products: Map<string, string> };
 
 /**
  * The document shows only today's status. `Exploited:Yes` dates from the first release, and so from
- * before the patch, unless a later revision says that it changed the exploitation status.
+ * before the patch, unless a later revision speaks of exploitation.
  */
 function reportOf(entry: Vulnerability, publishedAt: string, later: Revision[]): Claim['report'] {
   const exploited = entry.Threats.some(
@@ -68,11 +68,7 @@ function reportOf(entry: Vulnerability, publishedAt: string, later: Revision[]):
   );
   if (!exploited) return undefined;
   const title = entry.Title ?? entry.CVE;
-  const change = later.find(({ says }) =>
-    /exploited flag|exploit\w* (index|assessment|status)|exploitation (\w+ ){0,2}detected/i.test(
-      says,
-    ),
-  );
+  const change = later.find(({ says }) => /exploit(ed|ation|ability)/i.test(says));
   const [kind, at, when] = change
     ? (['exploited', change.at, 'in a revision after its first release'] as const)
     : (['zero_day', publishedAt, 'when it first released the advisory'] as const);

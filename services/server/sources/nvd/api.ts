@@ -14,15 +14,12 @@ const envelope = z.object({
   vulnerabilities: z.array(z.unknown()),
 });
 
-let requestsSent = 0;
-
-/**
- * NVD allows 5 requests in any 30 s, or 50 with a key. Requests take turns over five lanes, each of
- * which rests for that long (a tenth of it with a key), so that a short poll never waits.
- */
-function nextLane(hasKey: boolean): { key: string; intervalMs: number } {
-  return { key: `nvd-${requestsSent++ % 5}`, intervalMs: (hasKey ? 3.1 : 31) * SECOND };
-}
+/** NVD allows 5 requests in any 30 s, or 50 with a key. */
+const paceFor = (hasKey: boolean) => ({
+  key: 'nvd',
+  burst: 5,
+  intervalMs: (hasKey ? 3.1 : 31) * SECOND,
+});
 
 function refusal(status: number, message: string | undefined): UpstreamError | undefined {
   if (status === 403) return new UpstreamError('rate-limited', 'The NVD API is limiting requests');
@@ -46,10 +43,9 @@ export async function fetchPage(
   const response = await io.http.request({
     url: `${API}?${query}`,
     secretHeaders: io.keys.nvd ? { apiKey: io.keys.nvd } : undefined,
-    pace: nextLane(Boolean(io.keys.nvd)),
+    pace: paceFor(Boolean(io.keys.nvd)),
     maxBytes: 128 * MB,
     timeoutMs: 2 * MINUTE,
-    retries: 1,
     signal: io.signal,
   });
   const refused = refusal(response.status, response.header('message'));

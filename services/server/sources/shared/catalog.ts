@@ -6,8 +6,6 @@ import { downloadIfChanged, type DownloadRequest, type FileVersion } from './dow
 import { inPieces } from './pages';
 
 const PAGE_SIZE = 2000;
-const LEAST_SHARE_KEPT = 0.9;
-const FEW_CLAIMS = 10;
 
 /** All that a source holds. */
 export type Catalog = { items: Claim[]; rejected: Rejected[]; newestAt: string | undefined };
@@ -30,9 +28,9 @@ export function* catalogPages<Cursor>(
 /** `records` counts the readable entries, also those that name no CVE. */
 export type Index = Catalog & { records: number };
 
-export type IndexCursor = { version?: FileVersion; count?: number };
+export type IndexCursor = { version?: FileVersion };
 
-/** Pulls a source that is one file of records, with no count to check it by. */
+/** Pulls a source that is one file of records. */
 export function pullIndex(
   request: DownloadRequest,
   read: (text: string, now: Date) => Index,
@@ -42,13 +40,10 @@ export function pullIndex(
     if (!file) return;
     const catalog = read(file.text, io.now());
     if (catalog.records === 0) throw new UpstreamError('bad-response', 'The index has no records');
-    const count = catalog.items.length;
-    // A file cut at the end of a line looks sound, so a sharp drop is believed only the second time.
-    const whole = count + FEW_CLAIMS >= (from?.count ?? 0) * LEAST_SHARE_KEPT;
     yield* catalogPages(catalog, {
       from: from ?? {},
-      next: { version: file.version, count },
-      whole,
+      next: { version: file.version },
+      whole: true,
     });
   };
 }

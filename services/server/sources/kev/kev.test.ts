@@ -1,0 +1,75 @@
+// All records here are synthetic.
+import { expect, it } from 'vitest';
+import { useSource } from '@/tests/support/sources';
+import { kev } from '.';
+
+const start = useSource(kev);
+const BOTH = /known_exploited/;
+const row = (number, more = {}) => ({
+  cveID: `CVE-2099-${number}`,
+  dateAdded: '2026-08-01',
+  ...more,
+});
+const catalog = (vulnerabilities, more = {}) => ({
+  dateReleased: '2026-08-02T10:00:00.0648Z',
+  count: vulnerabilities.length,
+  vulnerabilities,
+  ...more,
+});
+
+it('reads an entry, and gives it no publication date', async () => {
+  const { poll, serve } = await start();
+  const fields = {
+    vendorProject: 'Norvane ',
+    product: ' Gateway',
+    dueDate: '2026-08-22',
+    requiredAction: 'Update.',
+    knownRansomwareCampaignUse: 'Known',
+    notes: 'https://a.example/1 ; See also: https://a.example/2',
+  };
+  serve(BOTH, catalog([row(1001, fields)]));
+  const { claims, listedEverything } = await poll();
+  expect(listedEverything).toBe(true);
+  expect(claims[0]).toMatchObject({
+    kev: { dateAdded: '2026-08-01', dueDate: '2026-08-22', ransomware: true },
+    affected: { named: [{ vendor: 'Norvane', product: 'Gateway' }] },
+    references: [{ url: 'https://a.example/1' }, { url: 'https://a.example/2' }],
+  });
+  expect(claims[0].publishedAt).toBeUndefined();
+});
+
+it.each([
+  ['is empty', catalog([])],
+  ['holds fewer entries than it states', catalog([row(1001)], { count: 2 })],
+])('fails on a catalog that %s', async (_, body) => {
+  const { poll, serve } = await start();
+  serve(BOTH, body);
+  const { error, pages } = await poll();
+  expect(error.message).toMatch(/incomplete/);
+  expect(pages).toEqual([]);
+});
+
+it('keeps the good entries beside a bad one, and then withdraws nothing', async () => {
+  const { poll, serve } = await start();
+  serve(BOTH, catalog([row(1001), row(1002, { dateAdded: 'soon' })]));
+  const run = await poll();
+  expect(run).toMatchObject({ ids: ['CVE-2099-1001'], listedEverything: false });
+  expect(run.rejected).toEqual([{ ref: 'CVE-2099-1002', reason: 'dateAdded: is not a date' }]);
+});
+
+it("turns to CISA's mirror when its site refuses", async () => {
+  const { poll, standIn } = await start();
+  standIn.inject({ match: /cisa\.gov/, status: 403 });
+  const run = await poll();
+  expect(run.error).toBeUndefined();
+  expect(run.ids).toContain('CVE-2099-0002');
+  expect((await poll()).pages).toEqual([]);
+});
+
+it('does not let a mirror that lags take an entry back', async () => {
+  const { poll, serve, standIn } = await start();
+  await poll();
+  standIn.inject({ match: /cisa\.gov/, status: 403 });
+  serve(/kev-data/, catalog([row(1001)]));
+  expect(await poll()).toMatchObject({ pages: [], error: undefined });
+});
