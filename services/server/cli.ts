@@ -3,12 +3,21 @@ import { existsSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { Command, Option } from 'commander';
+import { TOOL_LABELS, TOOLS } from '@/lib/domain/vocabulary';
 import { version } from '@/package.json';
+import { connectionTo } from '@/services/stand-in/demo';
 import { startStandIn } from '@/services/stand-in/server';
+import { backup, restore } from './commands/backup';
+import { demo } from './commands/demo';
+import { poll, sync } from './commands/fetch-now';
 import { serve, type ServeOptions } from './commands/serve';
 import { readConfig } from './config';
-import { OperatorError } from './errors';
+import { messageOf, OperatorError } from './errors';
 import type { Machine } from './runtime';
+
+// AWS's SDK is given its credentials, and pinned to a release that supports Node 20.
+process.env.AWS_EC2_METADATA_DISABLED = 'true';
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
 
 const machine: Machine = {
   now: () => new Date(),
@@ -46,13 +55,48 @@ program
   });
 
 program
+  .command('demo')
+  .description('run everything against invented data, with no network')
+  .action(async () => closeOnSignal(await demo(process.env, machine, webRoot)));
+
+program
+  .command('poll [source...]')
+  .description('read the sources now, or only those named')
+  .action((names: string[]) => poll(readConfig(process.env), machine, names));
+
+program
+  .command('sync')
+  .description("sync every organization's integrations now")
+  .action(() => sync(readConfig(process.env), machine));
+
+program
+  .command('backup <file>')
+  .description('write all data to a file, without the key')
+  .action((file: string) => backup(readConfig(process.env), machine, file));
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .action((file: string) => restore(readConfig(process.env), machine, file));
+
+program
   .command('stand-in')
   .description('serve made-up sources and vendors on this machine, for UPSTREAM_MIRROR')
   .option('--corpus <dir>', 'serve the recorded files in this folder instead')
-  .option('--port <port>', 'the port to listen on', Number, 8081)
+  .option('--port <port>', 'the port to listen on', Number, Number(process.env.PORT || 8081))
   .action(async ({ corpus, port }: { corpus?: string; port: number }) => {
-    const standIn = await startStandIn({ corpus, port, now: machine.now });
+    if (corpus && !existsSync(corpus)) throw new OperatorError(`There is no folder ${corpus}`);
+    const standIn = await startStandIn({ corpus, port, now: machine.now }).catch(
+      (error: unknown) => {
+        throw new OperatorError(
+          `The stand-in could not start on port ${port}: ${messageOf(error)}`,
+        );
+      },
+    );
     closeOnSignal(standIn);
+    for (const tool of TOOLS) {
+      machine.print(`${TOOL_LABELS[tool].vendor}: ${JSON.stringify(connectionTo(standIn, tool))}`);
+    }
     machine.print(`UPSTREAM_MIRROR=${standIn.url}`);
   });
 

@@ -14,6 +14,8 @@ export type TestServerOptions = {
   /** Where the clock starts. */
   at?: Date;
   webRoot?: string;
+  /** In place of an empty one. It is dropped at `close`. */
+  database?: Awaited<ReturnType<typeof freshDatabase>>;
 };
 
 /**
@@ -23,7 +25,7 @@ export type TestServerOptions = {
 export async function startServer(options: TestServerOptions = {}) {
   const clock = testClock(options.at);
   const standIn = await startStandIn({ now: clock.now, ...options.standIn });
-  const database = await freshDatabase();
+  const database = options.database ?? (await freshDatabase());
   const printed: string[] = [];
   const logs: string[] = [];
   const failures: unknown[] = [];

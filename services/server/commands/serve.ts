@@ -3,6 +3,7 @@ import { SECOND } from '@/lib/domain/time';
 import { localUrl, type Config } from '../config';
 import type { Context } from '../context';
 import { messageOf, OperatorError } from '../errors';
+import { checkSecretKey } from '../features/auth/key-check';
 import { buildApp } from '../http/app';
 import { startScheduler } from '../jobs/scheduler';
 import { openRuntime, type Machine, type Runtime } from '../runtime';
@@ -47,6 +48,7 @@ export async function serve(
     for (const closer of closers.toReversed()) await closer();
   };
   try {
+    await checkSecretKey(runtime.ctx);
     const scheduler = await startScheduler(runtime.ctx, role !== 'api');
     closers.push(scheduler.stop);
     const ctx = role === 'api' ? { ...runtime.ctx, queue: scheduler } : runtime.ctx;

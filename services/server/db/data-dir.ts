@@ -11,8 +11,7 @@ import { messageOf, OperatorError } from '../errors';
 export async function lockDataDir(dataDir: string): Promise<() => Promise<void>> {
   let file: fs.FileHandle;
   try {
-    await fs.mkdir(dataDir, { recursive: true });
-    await fs.chmod(dataDir, 0o700);
+    await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
     file = await fs.open(path.join(dataDir, 'lock'), 'a', 0o600);
   } catch (error) {
     throw new OperatorError(`DATA_DIR ${dataDir} cannot be used: ${messageOf(error)}`);

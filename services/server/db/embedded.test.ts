@@ -39,9 +39,9 @@ test('the event loop turns while a query runs', async () => {
   expect(order).toEqual(['timer', 'query']);
 });
 
-test('the folder and its key are for the owner alone, and the key stays', async () => {
+test('the database and its key are for the owner alone, and the key stays', async () => {
   const { DATA_DIR } = database.env;
   expect(await dataDirKey(DATA_DIR)).toBe(await dataDirKey(DATA_DIR));
-  expect((await fs.stat(DATA_DIR)).mode & 0o777).toBe(0o700);
+  expect((await fs.stat(`${DATA_DIR}/database`)).mode & 0o777).toBe(0o700);
   expect((await fs.stat(`${DATA_DIR}/secret.key`)).mode & 0o777).toBe(0o600);
 });

@@ -59,6 +59,7 @@ async function createIfMissing(directory: string, fsyncCount: Int32Array): Promi
   if (await fs.stat(directory).catch(() => null)) return;
   const draft = `${directory}.new`;
   await fs.rm(draft, { recursive: true, force: true });
+  await fs.mkdir(draft, { mode: 0o700 });
   await stopWorker(await startWorker(draft, fsyncCount));
   await fs.rename(draft, directory);
 }

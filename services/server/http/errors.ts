@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_STATUS } from '@/lib/contract/common';
+import { isOutage } from '../db/outage';
 import { ApiError } from '../errors';
 
 /** PostgreSQL's codes for text that it cannot store, such as a NUL. */
@@ -18,6 +19,8 @@ function asRefusal(error: FastifyError): ApiError | null {
   if (UNSTORABLE_TEXT.includes(error.code)) {
     return new ApiError('invalid_request', 'The request holds a NUL character; remove it');
   }
+  if (isOutage(error))
+    return new ApiError('unavailable', 'The database is not answering; try again shortly');
   if (error.statusCode === 413) return new ApiError('too_large', 'The request is too large');
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalid_request', error.message);

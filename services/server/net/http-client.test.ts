@@ -78,8 +78,7 @@ test('the size limit counts unpacked bytes', async () => {
 
 test('paced requests wait their turn', async () => {
   answer({ status: 200 });
-  const pace = { key: 'one', intervalMs: 60_000 };
-  await text({ pace });
-  await text({ pace });
-  expect(upstream.waits.map((ms) => Math.round(ms / 60_000))).toEqual([1]);
+  const pace = { key: 'one', intervalMs: 60_000, burst: 2 };
+  for (let n = 0; n < 5; n++) await text({ pace });
+  expect(upstream.waits.map((ms) => Math.round(ms / 60_000))).toEqual([1, 1, 2]);
 });

@@ -22,8 +22,8 @@ export type HttpRequest = {
   retries?: number;
   /** The wait that a reply asks for, where a service does not use `Retry-After`. */
   retryDelayMs?(response: HttpResponse): number | undefined;
-  /** Requests that share a key start at least this far apart. */
-  pace?: { key: string; intervalMs: number };
+  /** Of the requests that share a key, at most `burst` (1 by default) start in any interval. */
+  pace?: { key: string; intervalMs: number; burst?: number };
   /** Skips the mirror: for an address that the operator gave. */
   direct?: boolean;
 };
@@ -54,14 +54,22 @@ function retryAfterMs(response: HttpResponse): number | undefined {
 }
 
 export function createHttpClient({ mirror, sleep }: HttpClientOptions): HttpClient {
-  const dispatcher = new EnvHttpProxyAgent();
-  const nextSlot = new Map<string, number>();
+  const dispatcher = new EnvHttpProxyAgent({
+    // A proxy could not reach a mirror or a model on this machine.
+    noProxy:
+      process.env.NO_PROXY === '*'
+        ? '*'
+        : `localhost,127.0.0.1,[::1],${process.env.no_proxy ?? process.env.NO_PROXY ?? ''}`,
+  });
+  const recentStarts = new Map<string, number[]>();
 
   async function awaitTurn({ pace, signal }: HttpRequest): Promise<void> {
     if (!pace) return;
     const now = Date.now();
-    const slot = Math.max(now, nextSlot.get(pace.key) ?? 0);
-    nextSlot.set(pace.key, slot + pace.intervalMs);
+    const { key, intervalMs, burst = 1 } = pace;
+    const starts = recentStarts.get(key) ?? [];
+    const slot = Math.max(now, (starts.at(-burst) ?? -Infinity) + intervalMs);
+    recentStarts.set(key, [...starts, slot].slice(-burst));
     if (slot > now) await sleep(slot - now, signal);
   }
 
