@@ -44,7 +44,7 @@ const CVSS_OF_SEVERITY: Record<Severity, number> = { critical: 9.5, high: 8, med
 const UNRATED: Severity = 'medium';
 const TOP_SCORE = 100;
 
-function severityOfCvss(cvss: number): Severity {
+export function severityOfCvss(cvss: number): Severity {
   if (cvss >= 9) return 'critical';
   if (cvss >= 7) return 'high';
   return cvss >= 4 ? 'medium' : 'low';

@@ -1,11 +1,10 @@
 import type { Tool } from '@/lib/domain/vocabulary';
 import { requestSyncs, syncKey } from '@/services/server/features/sync/schedule';
+import { connectionTo } from '@/services/stand-in/demo';
 import type { ApiClient } from './api';
 import type { TestServer } from './server';
 
 type Org = { id: string; path: string; owner: ApiClient };
-
-const VENDORS = { endpoint: 'falcon', code_scanner: 'snyk', cloud: 'inspector' } as const;
 
 /** Saves the credentials of one of the stand-in's accounts, and waits for the sync and what follows. */
 export async function connect(
@@ -14,7 +13,7 @@ export async function connect(
   tool: Tool,
   { tenant = 0, filters }: { tenant?: number; filters?: object } = {},
 ) {
-  const { connection } = server.standIn[VENDORS[tool]].tenant(tenant);
+  const connection = connectionTo(server.standIn, tool, tenant);
   await org.owner.put(`${org.path}/integrations/${tool}`, { ...connection, filters });
   await server.settle();
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { OrgTx } from '../db/database';
-import { inEachOrg, unlessOrgDeleted } from '../features/sync/schedule';
+import { inEachOrg, unlessOrgDeleted } from '../features/orgs/each-org';
 import type { Task } from './task';
 
 /** A task whose keys are organizations. */

@@ -5,7 +5,7 @@ import { pruneFindings } from '../features/findings/prune';
 import { pruneUnnamedReports } from '../features/intel/unnamed-reports';
 import { pruneNotifications } from '../features/notifications/prune';
 import { pruneAudit } from '../features/orgs/audit';
-import { inEachOrg } from '../features/sync/schedule';
+import { inEachOrg } from '../features/orgs/each-org';
 import type { Task } from './task';
 
 const EVERY_MINUTE: Record<string, (ctx: Context) => Promise<unknown>> = {

@@ -4,7 +4,7 @@ import { shift, utcDay } from '@/lib/domain/time';
 import type { Context } from '../../context';
 import type { OrgTx } from '../../db/database';
 import { activeOrgIds } from '../orgs/directory';
-import { unlessOrgDeleted } from '../sync/schedule';
+import { unlessOrgDeleted } from '../orgs/each-org';
 import { lockFindings } from './lock';
 import { anyOf, PRESENT } from './sql';
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { FindingFilter, StatusChange } from '@/lib/contract/findings';
+import { counted } from '@/lib/domain/counted';
 import { isCveId } from '@/lib/domain/cve-id';
 import { afterChoice } from '@/lib/domain/finding-lifecycle';
 import { TOOLS, type Tool } from '@/lib/domain/vocabulary';
@@ -40,8 +41,7 @@ async function decide(tx: OrgTx, tool: Tool, findings: Tracked[], decision: Deci
 }
 
 function audit(tx: OrgTx, { actor, at, status }: Decision, count: number, subject: string) {
-  const findings = count === 1 ? 'a finding' : `${count.toLocaleString('en')} findings`;
-  const summary = `Set ${findings} of ${subject} to ${status.replace('_', ' ')}`;
+  const summary = `Set ${counted(count, 'finding')} of ${subject} to ${status.replace('_', ' ')}`;
   return recordAudit(tx, { actor, at, action: 'status', summary });
 }
 

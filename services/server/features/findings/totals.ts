@@ -48,35 +48,3 @@ export function movementBetween(tx: OrgTx, from: string, to: string): Promise<Mo
     .where('day', '<=', to)
     .executeTakeFirstOrThrow();
 }
-
-export type HeldCve = {
-  cveId: string;
-  tier: Tier;
-  findingCount: number;
-  assetCount: number;
-  kevDueDate: string | null;
-};
-
-/**
- * The CVEs of unresolved findings, worst first, and how many there are in all. `overdueOn` keeps
- * those whose KEV due date is before that day.
- */
-export async function heldCves(
-  tx: OrgTx,
-  { limit, overdueOn }: { limit: number; overdueOn?: string },
-): Promise<{ items: HeldCve[]; total: number }> {
-  const { rows } = await sql<HeldCve & { total: number }>`
-    select "cveId", tier, "findingCount", total,
-      (select kev_due_date from cves where id = "cveId") as "kevDueDate",
-      (select coalesce(sum(asset_count), 0) from subject_assets
-        where org_id = ${tx.orgId} and subject = "cveId") as "assetCount"
-    from (
-      select cve_id as "cveId", min(tier) as tier, min(rank) as rank,
-        sum(${HELD}) as "findingCount", count(*) over () as total
-      from flaw_cves link join flaws f on f.org_id = ${tx.orgId} and f.id = link.flaw_id
-      where link.org_id = ${tx.orgId} and ${HELD} > 0
-        ${overdueOn ? sql`and cve_id in (select id from cves where kev and kev_due_date < ${overdueOn})` : sql``}
-      group by cve_id order by rank, "findingCount" desc, cve_id limit ${limit}
-    ) worst order by rank, "findingCount" desc, "cveId"`.execute(tx.db);
-  return { items: rows.map(({ total: _, ...cve }) => cve), total: rows[0]?.total ?? 0 };
-}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DAY, shift } from '@/lib/domain/time';
 import type { Context } from '../../context';
-import { inEachOrg } from '../sync/schedule';
+import { inEachOrg } from '../orgs/each-org';
 
 const INBOX_DAYS = 180;
 const UNSENT_MAIL_DAYS = 3;

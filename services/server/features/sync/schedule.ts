@@ -1,13 +1,12 @@
 import type { Tool } from '@/lib/domain/vocabulary';
 import type { Context } from '../../context';
 import type { OrgTx } from '../../db/database';
-import { ApiError } from '../../errors';
 import { derivedId } from '../findings/ids';
 import { lockFindings } from '../findings/lock';
 import { followsWatchlist } from '../integrations/connection';
 import { ENABLED, type IntegrationRow } from '../integrations/state';
 import { watchlist } from '../intel/read';
-import { activeOrgIds } from '../orgs/directory';
+import { inEachOrg } from '../orgs/each-org';
 
 export function syncKey(orgId: string, tool: Tool): string {
   return `${orgId}:${tool}`;
@@ -24,27 +23,6 @@ export function isDue(row: IntegrationRow, now: Date, watchlistDigest: string): 
   if (row.status === 'unconfigured') return false;
   if (!row.due_at || row.due_at <= now) return true;
   return followsWatchlist(row.tool, row.filters) && row.watchlist_digest !== watchlistDigest;
-}
-
-/** An organization can be deleted at any moment of its background work, which then simply ends. */
-export async function unlessOrgDeleted<T>(work: () => Promise<T>): Promise<T | undefined> {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof ApiError && error.code === 'not_found') return undefined;
-    throw error;
-  }
-}
-
-export async function inEachOrg<T>(
-  ctx: Context,
-  work: (tx: OrgTx) => Promise<T[]>,
-  orgIds?: string[],
-): Promise<T[]> {
-  const results: T[] = [];
-  for (const orgId of orgIds ?? (await activeOrgIds(ctx)))
-    results.push(...((await unlessOrgDeleted(() => ctx.db.withOrg(orgId, work))) ?? []));
-  return results;
 }
 
 function integrationsOf(tx: OrgTx): Promise<IntegrationRow[]> {
