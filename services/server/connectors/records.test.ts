@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { quote } from './failures';
 import { toFinding, vulnerability } from './falcon/spotlight-record';
-import { cveIdsAmong, readRecords } from './records';
+import { cveIdsAmong, instant, readRecords } from './records';
 
 const SOUND = { id: 'a_1', aid: 'a', created_timestamp: '2025-06-16T18:47:56.231503572Z' };
 
@@ -47,4 +47,17 @@ test('a quote holds no secret, wherever it stands and however it is encoded', ()
     }),
     { seed: 3 },
   );
+});
+
+test('a time reads the same to the second as with decimals', () => {
+  const dates = { min: new Date('1990'), max: new Date('2100'), noInvalidDate: true };
+  fc.assert(
+    fc.property(fc.date(dates), (date) => {
+      const second = date.toISOString().slice(0, 19);
+      expect(instant.parse(`${second}Z`)).toBe(`${second}.000Z`);
+      expect(instant.parse(date.toISOString().replace('Z', '123456Z'))).toBe(date.toISOString());
+    }),
+    { seed: 4 },
+  );
+  expect(instant.safeParse('2025-13-01T00:00:00Z').success).toBe(false);
 });

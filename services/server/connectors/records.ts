@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseCveId } from '@/lib/domain/cve-id';
+import { isCveId, parseCveId } from '@/lib/domain/cve-id';
 import { SEVERITIES, type Severity } from '@/lib/domain/vocabulary';
 import type { Rejected } from '../net/io';
 
@@ -13,10 +13,18 @@ export const identifier = z.string().min(1).max(512);
 export const cvssScore = lenient(z.number().min(0).max(10));
 
 const ISO_START = /^[12]\d{3}-\d\d-\d\dT/;
+/** Spotlight's spelling, on a day that every month has. Going through `Date` costs far more. */
+const WHOLE_SECOND =
+  /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])T([01]\d|2[0-3])(:[0-5]\d){2}Z$/;
+
+/** A time, as `toISOString` writes it. */
 export const instant = z
   .string()
-  .refine((value) => ISO_START.test(value) && !Number.isNaN(Date.parse(value)), 'not a time')
-  .transform((value) => new Date(value).toISOString());
+  .overwrite((value) => {
+    if (WHOLE_SECOND.test(value)) return `${value.slice(0, -1)}.000Z`;
+    return (ISO_START.test(value) && new Date(value).toJSON()) || '';
+  })
+  .min(1, 'not a time');
 
 /** Reads each record by itself, so that a bad one costs only itself. Of one id, the last counts. */
 export function readRecords<Schema extends z.ZodType>(
@@ -48,7 +56,12 @@ export function severityOf(word: string | undefined): Severity | null {
 
 /** The CVEs among ids of any kind, each once. */
 export function cveIdsAmong(ids: (string | undefined)[]): string[] {
-  return [...new Set(ids.flatMap((id) => (id && parseCveId(id)) || []))];
+  const cveIds = new Set<string>();
+  for (const id of ids) {
+    const cveId = id && (isCveId(id) ? id : parseCveId(id));
+    if (cveId) cveIds.add(cveId);
+  }
+  return [...cveIds];
 }
 
 /** The app opens these links, so no other scheme gets through. */

@@ -93,6 +93,21 @@ test('software is read whole, or since a time', async () => {
   ]);
 });
 
+test('what Falcon has dropped is missing from a complete read', async () => {
+  const counts = async () => [
+    (await read('hosts')).assets.length,
+    (await read('spotlight', {}, 'all')).findings.length,
+    (await read('software')).software.length,
+  ];
+  const [hosts, findings, programs] = await counts();
+  tenant.addHost('retired');
+  tenant.addFinding('retired', VPN_CVE);
+  tenant.dropHost('retired');
+  tenant.dropFinding(HOST, VPN_CVE);
+  tenant.uninstall(HOST, 'Packrat Archiver');
+  expect(await counts()).toEqual([hosts, findings - 1, programs - 1]);
+});
+
 describe('Spotlight', () => {
   const NEW_CVE = 'CVE-2099-0100';
   const report = (cvss: number | null, patch = {}) => {

@@ -62,14 +62,13 @@ function toFinding(finding: Finding): ObservedFinding | undefined {
   const resource = finding.resources?.[0];
   if (!findingArn || !resource?.id || !firstObservedAt) return undefined;
   const packages = flaw?.vulnerablePackages ?? [];
-  const ownCves = cveIdsAmong([flaw?.vulnerabilityId]);
   return {
     externalId: findingArn,
     asset: assetOf(resource.id, resource),
     kind: finding.type === 'NETWORK_REACHABILITY' ? 'other' : 'vulnerability',
     title: finding.title || flaw?.vulnerabilityId || 'Finding',
-    // An advisory stands for the CVEs that it lists. A CVE's related ones may not be present.
-    cveIds: ownCves.length ? ownCves : cveIdsAmong(flaw?.relatedVulnerabilities ?? []),
+    // The id is often an advisory's, with its CVEs among the related ones.
+    cveIds: cveIdsAmong([flaw?.vulnerabilityId, ...(flaw?.relatedVulnerabilities ?? [])]),
     severity: severityOf(finding.severity),
     cvss: cvssScore.parse(finding.inspectorScore ?? flaw?.cvss?.at(-1)?.baseScore) || null,
     maturity: MATURITIES[finding.exploitAvailable ?? ''] ?? 'unknown',
