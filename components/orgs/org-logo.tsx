@@ -9,7 +9,7 @@ import { textOn } from '@/lib/domain/contrast';
 type Props = { org: Pick<Organization, 'name' | 'logoUrl' | 'accent'>; size?: number };
 
 /** The logo, or else the initial on the accent. A logo sits on white, as its makers expect. */
-export function OrgLogo({ org, size = 36 }: Props): ReactNode {
+export function OrgLogo({ org, size = 28 }: Props): ReactNode {
   const { tw } = useTheme();
   const uri = useOrgLogo(org);
   const box = { width: size, height: size, borderRadius: size / 4 };

@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="You">
         <Row
           href="/settings/profile"
-          leading={<Avatar name={name} />}
+          leading={<Avatar small name={name} />}
           title={name}
           detail={user.displayName ? user.email : 'Add your name'}
         />

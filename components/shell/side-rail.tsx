@@ -1,5 +1,5 @@
-import { router, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { OrgSwitcher } from '@/components/orgs/org-switcher';
 import { Icon, Text, Touchable, useTheme } from '@/components/ui';
@@ -12,7 +12,23 @@ export function SideRail(): ReactNode {
   const { tw } = useTheme();
   const { user, org } = useScope();
   const tabs = useTabs();
-  const open = tabOf(usePathname());
+  const pathname = usePathname();
+  const href = useUnstableGlobalHref();
+  const open = tabOf(pathname);
+  const onTab = open?.href === pathname;
+
+  // Each tab opens again with its filters as they were.
+  const lastHrefs = useRef(new Map<string, string>());
+  useEffect(() => {
+    if (onTab) lastHrefs.current.set(pathname, href);
+  }, [onTab, pathname, href]);
+
+  function go(tabHref: string): void {
+    const target = lastHrefs.current.get(tabHref) ?? tabHref;
+    if (onTab) router.navigate(target);
+    else router.dismissTo(target);
+  }
+
   return (
     <View role="navigation" aria-label="Main" style={tw('w-60 border-r border-line bg-surface')}>
       <View style={tw('min-h-14 justify-center px-2')}>
@@ -24,14 +40,12 @@ export function SideRail(): ReactNode {
             key={tab.href}
             role="link"
             {...currentState(tab === open)}
-            onPress={() =>
-              router.canDismiss() ? router.dismissTo(tab.href) : router.navigate(tab.href)
-            }
+            onPress={() => go(tab.href)}
             style={tw(
               'flex-row items-center gap-3 rounded-lg px-3',
               tab === open && 'bg-accent-soft',
             )}
-            activeStyle={tab === open ? {} : undefined}
+            dims={tab === open}
           >
             <Icon name={tab.icon} size={18} color={tab === open ? 'link' : 'muted'} />
             <Text variant="strong" color={tab === open ? 'link' : 'ink'}>

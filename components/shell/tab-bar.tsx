@@ -35,7 +35,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             // Unlike a link to its address, this returns to the tab with its filters as they were.
             onPress={() => route && navigation.navigate(route.name, route.params)}
             style={tw('flex-1 items-center gap-0.5 rounded-lg pb-1 pt-1.5')}
-            activeStyle={tw('opacity-90')}
+            dims
           >
             <View style={tw('rounded-full px-4 py-1', current && 'bg-accent-soft')}>
               <Icon name={icon} size={19} color={color} />

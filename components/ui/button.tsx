@@ -35,7 +35,7 @@ export function Button(props: Props): ReactNode {
         ...tw('flex-row items-center justify-center gap-2 rounded-lg px-4 py-2', box),
         ...style,
       }}
-      activeStyle={variant === 'primary' ? tw('opacity-90') : undefined}
+      dims={variant === 'primary'}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={16} color={colors[text]} />

@@ -33,7 +33,7 @@ export function Chip(props: Props): ReactNode {
       disabled={disabled}
       onPress={onPress}
       style={tw('min-w-11 max-w-full justify-center rounded-lg')}
-      activeStyle={tw('opacity-90')}
+      dims
     >
       <View
         style={tw(

@@ -22,7 +22,7 @@ export function Labelled(props: LabelProps & { children: ReactNode }): ReactNode
           </View>
           <Text variant="small" color="danger" style={tw('flex-1')}>
             {/* The contract's messages continue the field's name. */}
-            {/^[a-z]/.test(error) ? `${label} ${error}` : error}
+            {/^[a-z]/.test(error) ? `${label.replace(' (optional)', '')} ${error}` : error}
           </Text>
         </View>
       ) : hint ? (

@@ -23,7 +23,12 @@ export function Row(props: Props): ReactNode {
   const style = { ...tw('min-h-12 flex-row items-center gap-3 px-4 py-3'), outlineOffset: -2 };
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} size={18} color={danger ? 'danger' : 'muted'} />)}
+      {leading ??
+        (icon && (
+          <View style={tw('w-7 items-center')}>
+            <Icon name={icon} size={18} color={danger ? 'danger' : 'muted'} />
+          </View>
+        ))}
       <View style={tw('flex-1')}>
         <Text color={danger ? 'danger' : 'ink'}>{title}</Text>
         {detail ? (

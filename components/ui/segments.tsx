@@ -28,7 +28,7 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
             {...toggleState(selected)}
             onPress={() => props.onChange(value)}
             style={tw('shrink grow rounded-lg px-0.5 py-1.5')}
-            activeStyle={tw('opacity-90')}
+            dims
           >
             <View
               style={tw(

@@ -88,7 +88,10 @@ export function buildTheme(dark: boolean, accent = DEFAULT_ACCENT): Theme {
     accent,
     'accent-soft': soften(accent),
     'on-accent': textOn(accent),
-    link: readableOn(base.sunken, readableOn(soften(accent), accent)),
+    link: readableOn(
+      base.sunken,
+      readableOn(soften(accent), dark ? mix(accent, base.ink, 0.4) : accent),
+    ),
   } as Theme['colors'];
   const tailwind = create({ theme: { extend: { colors } } });
   return { dark, colors, tw: (...classes) => tailwind.style(twMerge(clsx(classes))) };

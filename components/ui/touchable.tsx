@@ -7,17 +7,17 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   /** A screen of the app; makes this a link. */
   href?: Href;
   style?: ViewStyle;
-  /** Added while pressed or hovered. */
-  activeStyle?: ViewStyle;
+  /** Fades while pressed, for what has a ground of its own. Otherwise its ground darkens. */
+  dims?: boolean;
   children: ReactNode;
 };
 
 /** Anything that can be tapped: at least 44 points high, and visibly pressed. */
-export function Touchable({ href, style, activeStyle, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ href, style, dims, ...rest }: TouchableProps): ReactNode {
   const { tw } = useTheme();
   const [pressed, setPressed] = useState(false);
   const [hovered, setHovered] = useState(false);
-  const active = (pressed || hovered) && !rest.disabled;
+  const feedback = dims ? pressed && 'opacity-60' : (pressed || hovered) && 'bg-sunken';
   const pressable = (
     <Pressable
       role={href ? 'link' : 'button'}
@@ -27,11 +27,7 @@ export function Touchable({ href, style, activeStyle, ...rest }: TouchableProps)
       onHoverOut={() => setHovered(false)}
       {...rest}
       // Link accepts only a plain object as its child's style.
-      style={{
-        ...tw('min-h-11', rest.disabled && 'opacity-50'),
-        ...style,
-        ...(active && (activeStyle ?? tw('bg-sunken'))),
-      }}
+      style={{ ...tw('min-h-11'), ...style, ...tw(rest.disabled ? 'opacity-50' : feedback) }}
     />
   );
   return href && !rest.disabled ? (
