@@ -10,7 +10,7 @@ const VULNERABILITIES: List = {
   orderedBy: 'updated_timestamp',
   resumable: true,
   changesComeLast: true,
-  pageSize: 2000,
+  pageSize: 1000,
   call: (page) => ({
     scope: 'Vulnerabilities',
     path: '/spotlight/combined/vulnerabilities/v1',
