@@ -4,9 +4,9 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { register } from 'tsx/cjs/api';
 
-// This module uses `import.meta`, which Playwright's CommonJS compiler cannot load, so tsx loads it first.
+// The server uses `import.meta`, which Playwright's CommonJS compiler cannot load, so tsx loads it first.
 const unregister = register();
-createRequire(__filename)('./services/server/db/embedded.ts');
+createRequire(__filename)('./tests/support/server.ts');
 unregister();
 
 function findChromium(): string {
