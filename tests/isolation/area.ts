@@ -10,6 +10,8 @@ export type Tenant = {
   owner: ApiClient;
   /** A word that only this organization's data holds, such as `tenant-a`. */
   marker: string;
+  /** Which of the stand-in's vendor accounts it connects. */
+  account: number;
   /** What `fill` left for the calls, such as `findingId`. */
   ids: Record<string, string>;
 };
@@ -36,6 +38,8 @@ export type Row = {
   alsoAdmitted?: number[];
   /** The call undoes the organization or its members, so each success is tried on a fresh one. */
   destructive?: true;
+  /** A read that adds to the audit log. */
+  audited?: true;
   /** Puts back what a successful call took away. */
   restore?(tenant: Tenant, server: TestServer): Promise<void>;
 };
@@ -46,6 +50,10 @@ export type Area = {
   order?: number;
   /** Puts rows into each of the area's tenant tables, through the API, with the marker in their text. */
   fill?(tenant: Tenant, server: TestServer): Promise<void>;
+  /** SQL, run inside an organization, that gives a row to each table that `fill` leaves empty. */
+  plant?: string[];
+  /** What no GET shows, such as a digest, as of `instant`. It must leave the tables as they were. */
+  observe?(tenant: Tenant, server: TestServer, instant: Date): Promise<unknown>;
   /** By method and path, such as `GET /orgs/:id/members`. */
   routes: Record<string, Row>;
 };
