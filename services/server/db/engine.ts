@@ -37,6 +37,8 @@ async function createAppRole(client: pg.Client): Promise<void> {
       end if;
     -- Another process did the same at this moment.
     exception when duplicate_object or unique_violation then null;
+    when insufficient_privilege then
+      raise 'have a superuser run: create role ${APP_ROLE} nologin; grant ${APP_ROLE} to %;', quote_ident(current_user);
     end $$`);
   const { rows } = await client.query<{ unsafe: boolean }>(
     'select rolsuper or rolbypassrls as unsafe from pg_roles where rolname = $1',
