@@ -7,7 +7,7 @@ import { readCveRecord } from '@/services/server/sources/cvelist/schema';
 import { readIndex } from '@/services/server/sources/msrc/schema';
 import { SOURCES } from '@/services/server/sources/registry';
 import { corpusPath } from '../support/corpus';
-import { reader, useSource } from '../support/sources';
+import { reader, standInFor } from '../support/sources';
 
 const sourceOf = (id) => SOURCES.find((source) => source.id === id);
 const namesIn = (folder, pattern) => readdirSync(corpusPath(folder)).filter((n) => pattern.test(n));
@@ -27,7 +27,7 @@ function expectClean(run) {
 }
 
 describe('NVD', () => {
-  const start = useSource(sourceOf('nvd'));
+  const start = standInFor(sourceOf('nvd'));
 
   it.each(namesIn('nvd', /\.(json|gz)$/))('loses no record, score or CPE of %s', async (name) => {
     const context = await start({ cves: 0, story: false });
@@ -61,7 +61,7 @@ describe('NVD', () => {
 });
 
 describe('the CVE Program', () => {
-  const start = useSource(sourceOf('cvelist'));
+  const start = standInFor(sourceOf('cvelist'));
 
   it.each(namesIn('cve5', /^(records|CVE)-/))('loses no product or score of %s', (name) => {
     for (const text of textsOf('cve5', name)) {
@@ -110,7 +110,7 @@ describe.each([
   ['metasploit', 'metasploit', 'modules_metadata_base.sample.json', 6],
   ['nuclei', 'nuclei', 'cves-2025-06-13.json.gz', 3105],
 ])('%s', (id, folder, name, expected) => {
-  const start = useSource(sourceOf(id));
+  const start = standInFor(sourceOf(id));
 
   it(`reads ${name}`, async () => {
     const { poll, serve } = await start();
@@ -123,7 +123,7 @@ describe.each([
 });
 
 describe('MSRC', () => {
-  const start = useSource(sourceOf('msrc'));
+  const start = standInFor(sourceOf('msrc'));
 
   it('reads its index and months, and finds the one zero-day of January 2021', async () => {
     expect(readIndex(textsOf('msrc', 'updates.json')[0])['2024-Mar']).toBe(
@@ -144,7 +144,7 @@ describe('MSRC', () => {
 });
 
 describe('the stand-in serving the corpus', () => {
-  const start = useSource(sourceOf('nvd'));
+  const start = standInFor(sourceOf('nvd'));
 
   it('brings every record, and every source ends well', async () => {
     const context = await start({ corpus: corpusPath(), at: new Date() });

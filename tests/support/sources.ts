@@ -38,7 +38,7 @@ export function reader(source: Source, { io, standIn }: Upstream) {
 }
 
 /** Gives each test of a file a stand-in of its own, and closes it. */
-export function useSource(source: Source) {
+export function standInFor(source: Source) {
   let upstream: Upstream | undefined;
   afterEach(async () => {
     await upstream?.close();

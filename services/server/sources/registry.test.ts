@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { isCveId } from '@/lib/domain/cve-id';
 import { MINUTE } from '@/lib/domain/time';
 import { NEWS_SOURCE_IDS, SOURCE_IDS } from '@/lib/domain/vocabulary';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
+import { collect } from '@/tests/support/upstream';
 import { UpstreamError } from '../net/upstream-error';
 import { SOURCES } from './registry';
 
@@ -28,7 +29,7 @@ it('holds each of the 20 sources once', () => {
 });
 
 describe.each(SOURCES)('$id', (source) => {
-  const start = useSource(source);
+  const start = standInFor(source);
 
   it('gives well-formed records, and then costs one request', async () => {
     const { poll, clock } = await start({ cves: 600 });
@@ -54,7 +55,7 @@ describe.each(SOURCES)('$id', (source) => {
 
 // The news sites share one reader, whose faults are tested beside it.
 describe.each(SOURCES.filter(({ id }) => !NEWS_SOURCE_IDS.includes(id)))('$id', (source) => {
-  const start = useSource(source);
+  const start = standInFor(source);
 
   it('fails on bad replies, keeps its place, and then catches up', async () => {
     const { poll, standIn, world, clock } = await start();
@@ -85,7 +86,7 @@ describe.each(SOURCES.filter(({ id }) => !NEWS_SOURCE_IDS.includes(id)))('$id', 
 
   it('fails on its own reply cut short', async () => {
     const { poll, standIn, serve, io } = await start({ cves: 600 });
-    for await (const _page of source.pull(io, null)) break;
+    await collect(source.pull(io, null));
     const [{ url, headers }] = standIn.requests;
     const reply = await fetch(standIn.url + url, { headers: { accept: headers.accept ?? '*/*' } });
     const whole = Buffer.from(await reply.arrayBuffer());

@@ -1,12 +1,12 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
 import { HOUR, MINUTE } from '@/lib/domain/time';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { cvelist } from '.';
 import { queueChanges } from './log';
 import { readCveRecord } from './schema';
 
-const start = useSource(cvelist);
+const start = standInFor(cvelist);
 
 it('looks one record up in the folder of its thousands', async () => {
   const { io, standIn, serve } = await start();

@@ -1,10 +1,10 @@
 // All records here are synthetic.
 import { gzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { epss } from '.';
 
-const start = useSource(epss);
+const start = standInFor(epss);
 const file = (day, ...rows) =>
   gzipSync(
     [`#model_version:v1,score_date:${day}T00:00:00+0000`, 'cve,epss,percentile', ...rows].join(

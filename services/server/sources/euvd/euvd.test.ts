@@ -1,10 +1,10 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
 import { DAY } from '@/lib/domain/time';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { euvd } from '.';
 
-const start = useSource(euvd);
+const start = standInFor(euvd);
 const item = (number, more = {}) => ({
   id: `EUVD-2099-${number}`,
   aliases: `GHSA-aaaa-bbbb-cccc\nCVE-2099-${number}\n`,

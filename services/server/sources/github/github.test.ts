@@ -1,9 +1,9 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { github } from '.';
 
-const start = useSource(github);
+const start = standInFor(github);
 const advisory = (more) => ({
   ghsa_id: 'GHSA-aaaa-bbbb-cccc',
   cve_id: 'CVE-2099-1000',

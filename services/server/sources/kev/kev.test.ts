@@ -1,9 +1,9 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { kev } from '.';
 
-const start = useSource(kev);
+const start = standInFor(kev);
 const BOTH = /known_exploited/;
 const row = (number, more = {}) => ({
   cveID: `CVE-2099-${number}`,

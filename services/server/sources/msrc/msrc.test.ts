@@ -1,10 +1,10 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { msrc } from '.';
 import { readMonth } from './schema';
 
-const start = useSource(msrc);
+const start = standInFor(msrc);
 const RELEASED = '2026-08-11T07:00:00';
 const read = (...Vulnerability) =>
   readMonth(

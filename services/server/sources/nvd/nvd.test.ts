@@ -2,10 +2,10 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE, shift } from '@/lib/domain/time';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { nvd } from '.';
 
-const start = useSource(nvd);
+const start = standInFor(nvd);
 const API = /services\.nvd/;
 
 const entry = (number, lastModified = '2026-08-20T11:00:00.000') => ({

@@ -1,10 +1,10 @@
 // All records here are synthetic.
 import { expect, it } from 'vitest';
 import { DAY, HOUR } from '@/lib/domain/time';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { redhat } from '.';
 
-const start = useSource(redhat);
+const start = standInFor(redhat);
 
 it('reads string scores and fixed builds', async () => {
   const { poll, serve } = await start();

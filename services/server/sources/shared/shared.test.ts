@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { useSource } from '@/tests/support/sources';
+import { standInFor } from '@/tests/support/sources';
 import { readCveRecord } from '../cvelist/schema';
 import { readEpssRow } from '../epss/schema';
 import { readEuvdItem } from '../euvd/schema';
@@ -107,7 +107,7 @@ describe('readRecords', () => {
 });
 
 describe('downloadIfChanged', () => {
-  const start = useSource(kev);
+  const start = standInFor(kev);
   const request = { url: 'https://feed.example/file', maxBytes: MB };
 
   it('sends the validators back, to their own address only', async () => {
