@@ -8,11 +8,11 @@ import type {
 import Constants from 'expo-constants';
 import { DAY } from '@/lib/domain/time';
 import type { Scope } from './org';
-import { firstPageOnly } from './query-state';
+import { firstPageOnly, isRefused } from './query-state';
 import { mayStore, storagePrefix } from './session';
 
 export const KEPT_FOR = 14 * DAY;
-const MAX_QUERIES = 40;
+const MAX_QUERIES = 80;
 /** Android reads no stored value over 2 MB, and a browser gives all organizations about 5 MB. */
 const MAX_CHARACTERS = 600_000;
 
@@ -38,13 +38,26 @@ function atRest(query: SavedQuery): SavedQuery {
   };
 }
 
-/** Keeps the most recently loaded queries that fit. */
+/**
+ * Keeps what fits: the newest query of every route, then the second newest of each, and so on.
+ * Reading many CVEs therefore never pushes out the Findings.
+ */
 export function serializeCache(client: PersistedClient): string {
-  let room = MAX_CHARACTERS;
-  const queries = client.clientState.queries
+  const seen = new Map<unknown, number>();
+  const ranked = client.clientState.queries
     .map(atRest)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => {
+      const turn = (seen.get(query.queryKey[0]) ?? 0) + 1;
+      seen.set(query.queryKey[0], turn);
+      return { query, turn };
+    })
+    .sort((a, b) => a.turn - b.turn);
+
+  let room = MAX_CHARACTERS;
+  const queries = ranked
     .slice(0, MAX_QUERIES)
+    .map(({ query }) => query)
     .filter((query) => (room -= JSON.stringify(query).length) >= 0);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
@@ -65,7 +78,8 @@ export function offlineCache({ user, org }: Scope): Omit<PersistQueryClientOptio
     buster: Constants.expoConfig?.version,
     hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR } } },
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keep === true && state.data !== undefined && !isRefused(state),
       shouldDehydrateMutation: () => false,
     },
   };

@@ -10,7 +10,7 @@ export type QueryState<Data = unknown> = {
 };
 
 /** Once the server refuses something, the cached copy is no longer shown either. */
-export function isRefused({ error }: QueryState): boolean {
+export function isRefused({ error }: Pick<QueryState, 'error'>): boolean {
   return failedWith(error, 'forbidden', 'not_found');
 }
 

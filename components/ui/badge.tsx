@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { scoreTone, TIER_TONES } from '@/lib/domain/palette';
 import type { Severity, Tier } from '@/lib/domain/vocabulary';
 import { capitalize } from './format';
 import { Icon, type IconName } from './icon';
@@ -8,13 +9,6 @@ import { useTheme, type Colour, type Tone } from './theme';
 
 /** `strong` is ink turned over, and is kept for "In Your Environment". */
 export type BadgeTone = Tone | 'neutral' | 'strong';
-
-export const TIER_TONES: Record<Tier, Severity> = {
-  P0: 'critical',
-  P1: 'high',
-  P2: 'medium',
-  P3: 'low',
-};
 
 export function toneColours(tone: BadgeTone): { text: Colour; ground: Colour } {
   if (tone === 'neutral') return { text: 'ink', ground: 'sunken' };
@@ -45,12 +39,6 @@ export function TierBadge({ tier }: { tier: Tier }): ReactNode {
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
   return <Badge label={capitalize(severity)} tone={severity} />;
-}
-
-export function scoreTone(score: number): Severity {
-  if (score >= 70) return 'critical';
-  if (score >= 50) return 'high';
-  return score >= 30 ? 'medium' : 'low';
 }
 
 const SCORE_SIZES = {

@@ -22,7 +22,7 @@ const MIN_BAR_HEIGHT = 2;
 export function BarChart({ label, bars, height = 112 }: Props): ReactNode {
   const { tw, colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const slot = width / bars.length;
+  const slot = width / Math.max(bars.length, 1);
   const barWidth = Math.min(slot * 0.64, MAX_BAR_WIDTH);
   const highest = Math.max(1, ...bars.map((bar) => bar.value));
   const labelled = bars.length <= MAX_LABELLED;
@@ -34,12 +34,12 @@ export function BarChart({ label, bars, height = 112 }: Props): ReactNode {
       aria-label={`${label}: ${figures}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {/* The library draws 10 points of headroom, and a strip for labels that is cut off here. */}
+      {/* The library draws headroom above the bars, and below them a strip that is cut off here. */}
       <View
         aria-hidden
         style={[
           tw('overflow-hidden border-b border-line'),
-          { height: height + 10, pointerEvents: 'none' },
+          { height: height + 7, paddingLeft: (slot - barWidth) / 2, pointerEvents: 'none' },
         ]}
       >
         {width > 0 && bars.length > 0 && (
@@ -52,7 +52,7 @@ export function BarChart({ label, bars, height = 112 }: Props): ReactNode {
             {...{ width, height, barWidth }}
             maxValue={highest}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={labelled ? 4 : 1}
             barBorderTopRightRadius={labelled ? 4 : 1}

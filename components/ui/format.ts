@@ -1,10 +1,13 @@
 import { DAY, HOUR, MINUTE } from '@/lib/domain/time';
 
+export { counted as plural } from '@/lib/domain/counted';
+export { formatPercent } from '@/lib/domain/percent';
+
 /** An ISO instant, a calendar day (YYYY-MM-DD), a date, or milliseconds. */
 type When = string | number | Date;
 
 // Building a formatter is slow on a phone, so each is built once.
-const COUNT = new Intl.NumberFormat();
+const COUNT = new Intl.NumberFormat('en');
 const DATE_PARTS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const LOCAL_DATE = new Intl.DateTimeFormat(undefined, DATE_PARTS);
 const CALENDAR_DAY = new Intl.DateTimeFormat(undefined, { ...DATE_PARTS, timeZone: 'UTC' });
@@ -16,17 +19,6 @@ export function capitalize(text: string): string {
 /** 1,204 */
 export function formatCount(count: number): string {
   return COUNT.format(count);
-}
-
-/** 1 asset, 1,204 assets */
-export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
-}
-
-/** A share from 0 to 1, as 50% or 9.9%. Rounded down, so that none seems to reach a threshold. */
-export function formatPercent(share: number): string {
-  const tenths = Math.floor(share * 1000 + 1e-6);
-  return tenths === 0 && share > 0 ? '<0.1%' : `${tenths / 10}%`;
 }
 
 /** A calendar day is the same day in every time zone; an instant is shown in the device's. */

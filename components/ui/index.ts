@@ -1,5 +1,6 @@
+export { TIER_TONES } from '@/lib/domain/palette';
 export { Avatar } from './avatar';
-export { Badge, ScoreBadge, SeverityBadge, TierBadge, TIER_TONES, type BadgeTone } from './badge';
+export { Badge, ScoreBadge, SeverityBadge, TierBadge, type BadgeTone } from './badge';
 export { Banner, FailureBanner } from './banner';
 export { BarChart } from './bar-chart';
 export { Button, IconButton } from './button';

@@ -5,23 +5,7 @@ import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from 'react-
 import { twMerge } from 'tailwind-merge';
 import { create, type Style } from 'twrnc';
 import { mix, readableOn, textOn } from '@/lib/domain/contrast';
-
-const LIGHT = {
-  canvas: '#F6F7F9',
-  surface: '#FFFFFF',
-  sunken: '#EDEFF3',
-  line: '#E1E4EA',
-  edge: '#8A92A0',
-  ink: '#14171C',
-  muted: '#565E6C',
-  critical: '#BF1D14',
-  high: '#A84400',
-  medium: '#7D5C00',
-  low: '#565E6C',
-  info: '#1D56C4',
-  ok: '#136C3A',
-  danger: '#B8134A',
-};
+import { LIGHT } from '@/lib/domain/palette';
 
 const DARK: typeof LIGHT = {
   canvas: '#0C0E12',
