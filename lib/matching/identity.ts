@@ -1,11 +1,18 @@
 import type { Aliases, ProductAlias } from './aliases';
-import { isGeneric, readName, readVendor, withoutVendor, type Vendor } from './names';
+import {
+  isGeneric,
+  MAX_NAME_LENGTH,
+  readName,
+  readVendor,
+  withoutVendor,
+  type Vendor,
+} from './names';
 
 /** A product, from a record or an inventory, in the form in which the two are compared. */
 export type Identity = {
   vendor: Vendor;
   /** Each whole name that it goes by, with no spaces, and what that name proves alone. */
-  keys: Map<string, 'generic' | 'distinct' | 'branded'>;
+  keys: Map<string, 'generic' | 'distinct' | 'branded' | 'registered'>;
   alias: ProductAlias | null;
   ecosystem: string | null;
   year: string | null;
@@ -58,6 +65,12 @@ export function createDirectory({ products, vendors }: Aliases): Directory {
   };
 }
 
+/** A package's exact name in its registry. Only PyPI treats `-`, `_` and `.` alike. */
+export function packageKey(ecosystem: string, name: string): string {
+  const lower = name.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
+  return `${ecosystem}/${ecosystem === 'pypi' ? lower.replace(/[-_.]+/g, '-') : lower}`;
+}
+
 /** Builds an identity from every spelling of one product's name, each as a list of words. */
 export function identityOf(
   directory: Directory,
@@ -96,7 +109,8 @@ export function likeness(directory: Directory, installed: Identity, listed: Iden
     return other ? [kind, other] : [];
   });
   if (kinds.length === 0) return null;
-  if (directory.sameVendor(installed.vendor, listed.vendor)) return 'firm';
+  if (kinds.includes('registered') || directory.sameVendor(installed.vendor, listed.vendor))
+    return 'firm';
   const unsigned = installed.vendor.words.length === 0;
   const telling = kinds.some((kind) => kind !== 'generic');
   if (installed.ecosystem) {

@@ -1,6 +1,7 @@
-import { identityOf, type Directory, type Identity } from './identity';
-import { EDITIONS, readName, readVendor, type Name } from './names';
+import { identityOf, packageKey, type Directory, type Identity } from './identity';
+import { EDITIONS, MAX_NAME_LENGTH, readName, readVendor, type Name } from './names';
 import { ecosystemNamed, platformsIn, type Platform } from './platforms';
+import { stated } from './records/statement';
 import type { Software } from './software';
 import { compareDotted } from './versions/dotted';
 import { distroTag, splitPackageVersion } from './versions/distro';
@@ -51,10 +52,10 @@ const PACKAGE_PARTS = [
 ];
 
 /** A registry package's maker, where its name holds one, and its own name. */
-export function splitPackageName(name: string): { group: string; words: string[] } {
+function splitPackageName(name: string): { group: string; words: string[] } {
   const colon = name.indexOf(':');
   const words = name
-    .slice(colon + 1)
+    .slice(colon + 1, colon + 1 + MAX_NAME_LENGTH)
     .toLowerCase()
     .split(/[-_. ]+/)
     .filter(Boolean);
@@ -89,7 +90,7 @@ function spellingsOf(
         (/^\d\d?$/.test(word) && (format === 'os' || /java/.test(words[0] ?? '')))
       ),
   );
-  if (format === 'os') add((word, index) => index === 0 || word !== 'server');
+
   return spellings;
 }
 
@@ -111,14 +112,28 @@ function programVersion(reported: string | null, inName: string | null): string 
   return agrees && !/[a-z]$/.test(inName) ? reported : inName;
 }
 
+/** "Workspace 2302" at 23.2.0.38 is release 2302, and that is what its records call it. */
+function monthOfRelease(reported: string | null, { words }: Name): string | null {
+  const [year, month] = leadingNumbers(reported ?? '');
+  const release = `${year}${month?.padStart(2, '0')}`;
+  return words.includes(release) ? release : null;
+}
+
 function resolvePackage(directory: Directory, software: Software, ecosystem: string): Identity {
   const { group, words } = splitPackageName(software.name);
-  // The "core" module of a library is the library; its other modules are not.
-  const spellings = [words, ...(words[words.length - 1] === 'core' ? [words.slice(0, -1)] : [])];
-  return identityOf(directory, readVendor(group || software.vendor), spellings, {
+  // The "core" module of a Java library is the library; its other modules are not.
+  const isCore = ecosystem === 'maven' && words[words.length - 1] === 'core';
+  const spellings = isCore ? [words, words.slice(0, -1)] : [words];
+  const identity = identityOf(directory, readVendor(group || software.vendor), spellings, {
     ecosystem,
     year: null,
   });
+  const needsGroup = ecosystem === 'maven' && !group;
+  identity.keys.set(
+    packageKey(ecosystem, needsGroup ? `${software.vendor}:${software.name}` : software.name),
+    'registered',
+  );
+  return identity;
 }
 
 export function resolveSoftware(directory: Directory, software: Software): Installed {
@@ -134,9 +149,11 @@ export function resolveSoftware(directory: Directory, software: Software): Insta
   const packaged = PACKAGED_FORMATS.includes(software.format);
   const byDistributor = packaged && (!software.vendor || DISTRIBUTORS.test(software.vendor));
   const name = readName(software.name);
-  let version = packaged ? reported : programVersion(reported, name.version);
+  let version = packaged
+    ? reported
+    : (monthOfRelease(reported, name) ?? programVersion(reported, name.version));
   const spellings = spellingsOf(software, name, leadingNumbers(version ?? '')[0]);
-  const vendor = readVendor(byDistributor ? '' : software.vendor);
+  const vendor = readVendor(byDistributor ? '' : stated(software.vendor));
   const identity = identityOf(directory, vendor, spellings, { ecosystem: null, year: name.year });
   if (identity.alias?.scheme === 'java')
     version = javaVersion(software.name) ?? javaVersion(version ?? '') ?? version;
@@ -144,12 +161,14 @@ export function resolveSoftware(directory: Directory, software: Software): Insta
   return {
     ...plain,
     identity,
-    // Without its revision, a Windows build says nothing of its patches.
+    // "Windows 10.0" says nothing of its patches.
     version: isWindows && leadingNumbers(version ?? '').length < 3 ? null : version,
     compare: compareDotted,
     backported:
-      BACKPORTING_FORMATS.includes(software.format) &&
-      (byDistributor || distroTag(software.version) !== null),
+      software.format === 'os'
+        ? platform === 'linux'
+        : BACKPORTING_FORMATS.includes(software.format) &&
+          (byDistributor || distroTag(software.version) !== null),
     isWindows,
   };
 }

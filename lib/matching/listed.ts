@@ -1,5 +1,4 @@
-import { identityOf, type Directory, type Identity } from './identity';
-import { splitPackageName } from './installed';
+import { identityOf, packageKey, type Directory, type Identity } from './identity';
 import { readName, readVendor, withoutPlatformSuffix } from './names';
 import type { Platform } from './platforms';
 import type { Statement } from './records/statement';
@@ -34,9 +33,13 @@ export function resolveStatement(directory: Directory, statement: Statement): Li
   let { ecosystem } = statement;
   let named: Platform[] = [];
   const identities = [statement, ...statement.otherNames].map(({ vendor, product }) => {
-    if (statement.author === 'advisory' || (ecosystem === 'maven' && product.includes(':'))) {
-      const { group, words } = splitPackageName(product);
-      return identityOf(directory, readVendor(group), [words], { ecosystem, year: null });
+    if (
+      ecosystem &&
+      (statement.author === 'advisory' || (ecosystem === 'maven' && product.includes(':')))
+    ) {
+      const identity = identityOf(directory, readVendor(''), [], { ecosystem, year: null });
+      identity.keys.set(packageKey(ecosystem, product), 'registered');
+      return identity;
     }
     const name = readName(product);
     const maker = readVendor(ecosystem === 'rpm' ? '' : vendor);

@@ -103,8 +103,18 @@ function match(directory: Directory, installed: Installed, record: Listed[]): Ve
         (ecosystem !== 'rpm' || installed.software.format === 'rpm') &&
         identities.some((listed) => likeness(directory, installed.identity, listed) === wanted),
     );
-  const firm = alike('firm');
+  let firm = alike('firm');
   const about = firm.length > 0 ? firm : alike('weak');
+  // Where another author says that the name is a library's, a program needs its vendor to agree.
+  const { keys, vendor, ecosystem } = installed.identity;
+  const namesLibrary = record.some(({ identities }) =>
+    identities.some(
+      (listed) => listed.ecosystem && [...keys.keys()].some((key) => listed.keys.has(key)),
+    ),
+  );
+  const sameMaker = ({ identities }: Listed) =>
+    identities.some((listed) => directory.sameVendor(vendor, listed.vendor));
+  if (!ecosystem && namesLibrary && !firm.some(sameMaker)) firm = [];
   if (!about.some(claimsHarm)) return null;
 
   const { level, why } = judge(installed, about);
@@ -117,10 +127,7 @@ function match(directory: Directory, installed: Installed, record: Listed[]): Ve
       : { level: 'possible', reason: `${reason}, but it may be another maker's product` };
   // KEV says "Windows" where the record lists the very releases, and this one is not among them.
   const listsOthers = record.some(
-    ({ affected, identities: [listed] }) =>
-      affected.length > 0 &&
-      listed &&
-      directory.sameVendor(installed.identity.vendor, listed.vendor),
+    (statement) => statement.affected.length > 0 && sameMaker(statement),
   );
   if (listsOthers && about.every(({ author }) => author === 'named'))
     return {

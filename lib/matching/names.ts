@@ -1,7 +1,7 @@
 import { platformsIn, type Platform } from './platforms';
 
 /** Longer names are cut here; no product's is near it. */
-const MAX_NAME_LENGTH = 300;
+export const MAX_NAME_LENGTH = 250;
 
 const wordSet = (text: string) => new Set(text.split(' '));
 
@@ -27,7 +27,7 @@ const GENERIC = wordSet(
   'access admin agent analytics api app archiver assistant backup browser calculator calendar camera ' +
     'center chat client cloud cms code commerce connect connector console contacts core dashboard data database ' +
     'desktop drive driver editor email endpoint engine enterprise explorer file files firewall firmware framework ftp ' +
-    'gateway host http installer kernel launcher mail management manager maps media meetings messages messenger mobile ' +
+    'gateway host http information installer kernel launcher mail management manager maps media meetings messages messenger mobile ' +
     'monitor music network news notes office pdf phone photos platform player portal preview print reader remote router ' +
     'runtime scanner sdk secure security server service setup store studio suite support sync system teams terminal tools ' +
     'transfer update updater utility verify viewer vpn web workspace workstation',
@@ -69,7 +69,9 @@ export function readVendor(text: string): Vendor {
       .replace(/\([^)]*\)|<[^>]*>/g, ' ')
       .replace(/\b(\w)\.(?=\w\b)/g, '$1'),
   );
-  const words = all.filter((word) => !COMPANY_WORDS.has(word));
+  const telling = all.filter((word) => !COMPANY_WORDS.has(word));
+  // "Software AG" is still a vendor, and must not pass for a blank.
+  const words = telling.length > 0 || all.length === 0 ? telling : [all.join('')];
   const runs = (list: string[]) => list.map((_, index) => list.slice(0, index + 1).join(''));
   return { words, prefixes: [...new Set([...runs(words), ...runs(all).slice(1)])] };
 }
@@ -122,6 +124,7 @@ export function withoutPlatformSuffix(words: string[]): Pick<Name, 'words' | 'pl
 
 /** The words after a leading vendor; all of them when the vendor is the whole name or absent. */
 export function withoutVendor(words: string[], vendor: Vendor): string[] {
+  if (vendor.prefixes.includes(words.join(''))) return words;
   for (let length = words.length - 1; length > 0; length--)
     if (vendor.prefixes.includes(words.slice(0, length).join(''))) return words.slice(length);
   return words;

@@ -22,7 +22,10 @@ const SIGNS: [RegExp, string][] = [
   [/\b((\d{1,9})\.[\w.]{1,30})-(?=v?\2\.\d)/g, '$1 ≤ '],
   [/(\d) (update|patch|sp|cu|build|hotfix|beta|rc) ?(\d)/g, '$1-$2$3'],
   [/[,;\n]|\b(and|or)\b/g, ' , '],
-  [/\b(all|versions?|releases?|affected|inclusive)\b|=/g, ' '],
+  [
+    /\b(all|versions?|releases?|affected|inclusive|lts|stable)\b|\bver\b\.?|=| \((ga|x64|x86|win64|(build|revision) ?-?\w+)\)/g,
+    ' ',
+  ],
 ];
 
 const VERSION = /^v?(\d[\w.+~*:-]*?)\.?$/;

@@ -4,7 +4,7 @@ export type Span = {
   fromExclusive?: boolean;
   to: string | null;
   toInclusive: boolean;
-  /** One version: `listed` plainly, or as "X through X", which some authors use for "up to X". */
+  /** One version. It is `ambiguous` where its author may mean "up to" it, as in "X through X". */
   single?: 'listed' | 'ambiguous';
 };
 
@@ -33,5 +33,6 @@ export function spanInWords({ from, fromExclusive, to, toInclusive, single }: Sp
   const end = to.replace('.*', '.x');
   if (to === `${from}.*`) return end;
   if (!from) return toInclusive ? `${end} and earlier` : `before ${end}`;
-  return `${fromExclusive ? 'after ' : ''}${from} ${toInclusive ? 'through' : 'to before'} ${end}`;
+  if (toInclusive) return `${fromExclusive ? 'after ' : ''}${from} through ${end}`;
+  return `${fromExclusive ? 'after' : 'from'} ${from} before ${end}`;
 }

@@ -20,6 +20,14 @@ function advisoryStatement({ ecosystem, name, range, fixedIn }: AdvisoryPackage)
   };
 }
 
+/** KEV names several products at once ("iOS, iPadOS, and macOS"), and servers too by "Windows". */
+function namedStatement(vendor: string, product: string): Statement {
+  const parts = product.split(/, and |, | and |\//);
+  const names = parts.includes('Windows') ? [...parts, 'Windows Server'] : parts;
+  const otherNames = names.length > 1 ? names.map((name) => ({ vendor, product: name })) : [];
+  return { ...newStatement('named', vendor, product), otherNames };
+}
+
 /** Flattens everything that a CVE's records say is affected, the most trusted author first. */
 export function statementsOf(affected: Affected): Statement[] {
   const { cna = [], packages = [], cpe = [], adp = [], named = [] } = affected;
@@ -30,7 +38,7 @@ export function statementsOf(affected: Affected): Statement[] {
     ...adp.flatMap((product) => cve5Statements('adp', product)),
     ...named
       .filter(({ product }) => stated(product))
-      .map(({ vendor, product }) => newStatement('named', stated(vendor), product)),
+      .map(({ vendor, product }) => namedStatement(stated(vendor), product)),
   ];
 }
 

@@ -16,7 +16,8 @@ export function cpeWords(field: string): string {
 
 function spanOf(criterion: Criterion, { version, update }: Cpe): Span | null {
   const withUpdate = (text: string) => (update ? `${text}-${update}` : text);
-  if (version) return singleSpan(withUpdate(version));
+  // NVD often lists only the last flawed release, so earlier ones are not thereby safe.
+  if (version) return { ...singleSpan(withUpdate(version)), single: 'ambiguous' };
   const { versionStartExcluding: after, versionEndIncluding: last } = criterion;
   const from = lowerBound(criterion.versionStartIncluding ?? after);
   const start = { from, ...(after && { fromExclusive: true }) };
