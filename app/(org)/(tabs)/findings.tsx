@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/shell/screen';
-
-export default function Findings(): ReactNode {
-  return (
-    <Screen tab title="Findings">
-      {null}
-    </Screen>
-  );
-}
+export { FindingsScreen as default } from '@/components/findings/findings-screen';

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Button, EmptyState, formatWhen, Skeleton } from '@/components/ui';
+import { useRereading } from '@/hooks/findings';
+import { TOOL_LABELS } from '@/lib/domain/vocabulary';
+import { scopeLimitOf } from './coverage';
+import type { Listing } from './listing';
+
+/** Why a list is empty. It says that there are no findings only when that is known. */
+export function NoFindings({ listing }: { listing: Listing }): ReactNode {
+  const { status, filtering, isFiltered, isComplete, isCounted, counts } = listing;
+  const { vendor } = TOOL_LABELS[filtering.subject.tool];
+  if (useRereading()) return <Skeleton rows={3} />;
+
+  if (!isComplete || !status?.lastSyncAt) {
+    return (
+      <EmptyState
+        icon={status?.progress ? 'hourglass' : 'question'}
+        title={status?.progress ? 'Still syncing' : 'Not fully checked'}
+        text={`${vendor} may hold findings that have not been read. An empty list here is not an all clear.`}
+      >
+        {isFiltered && <Button label="Show all findings" onPress={filtering.clear} />}
+      </EmptyState>
+    );
+  }
+
+  const limit = scopeLimitOf(status) ?? '';
+  const hidesNothing = isCounted && counts?.hidden === 0 && filtering.filter.status.length === 0;
+  if (isFiltered && !hidesNothing) {
+    return (
+      <EmptyState icon="filter" title="No findings match these filters" text={limit}>
+        <Button label="Show all findings" onPress={filtering.clear} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="inbox"
+      title="No unresolved findings"
+      text={`${vendor} was last synced ${formatWhen(status.lastSyncAt)}. ${limit}`.trim()}
+    >
+      <Button label="Show resolved" onPress={() => filtering.change({ status: ['resolved'] })} />
+    </EmptyState>
+  );
+}
