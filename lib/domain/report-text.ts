@@ -67,6 +67,17 @@ export function summaryOf(figures: ReportFigures): string[] {
   ].filter(Boolean);
 }
 
+/** The four figures that lead a report; none when no asset is known, since zeros would reassure. */
+export function headlinesOf(figures: ReportFigures): { label: string; value: string }[] {
+  if (isBlind(figures)) return [];
+  return [
+    { label: 'P0 findings', value: figure(figures.tiers.P0) },
+    { label: 'CVEs on our assets', value: figure(figures.matchedCves) },
+    { label: 'Past their KEV date', value: figure(figures.overdueKev.total) },
+    { label: 'Recent zero-days', value: figure(figures.zeroDays.total) },
+  ];
+}
+
 export type Freshness = { name: string; state: string; lastSync: string; isCurrent: boolean };
 
 export function freshnessOf({ integrations, timeZone }: ReportFigures): Freshness[] {

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { lastDays, pdfPages } from '../support/documents';
+import { last30Days, pdfPages } from '../support/documents';
 import { connect } from '../support/integrations';
 import { addMember } from '../support/members';
 import { startServer, type TestServer } from '../support/server';
@@ -14,7 +14,7 @@ test("a Director exports the last 30 days: a PDF with the API's tier counts and 
   for (const tool of ['endpoint', 'code_scanner', 'cloud'] as const)
     await connect(server, org, tool);
   const director = await addMember(server, org, 'director@acme-test.dev', 'director');
-  const range = lastDays(30, server.clock.now());
+  const range = last30Days(server.clock.now());
 
   const { status, headers, body } = await director.call('POST', `${org.path}/reports`, range);
   expect([status, headers.get('content-type')]).toEqual([200, 'application/pdf']);

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
-import { DAY, shift, utcDay } from '@/lib/domain/time';
+import { lastDays } from '@/lib/domain/report';
+import { utcDay } from '@/lib/domain/time';
 import type { ApiClient } from './api';
 
 /** Asks the analyst, and reads the whole stream. */
@@ -21,9 +22,7 @@ export async function ask(client: ApiClient, org: { path: string }, question: ob
   };
 }
 
-export function lastDays(days: number, now: Date) {
-  return { rangeFrom: utcDay(shift(now, (1 - days) * DAY)), rangeTo: utcDay(now) };
-}
+export const last30Days = (now: Date) => lastDays(30, utcDay(now));
 
 /** The text of each page, on one line. */
 export async function pdfPages(pdf: Buffer) {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/shell/screen';
+import { ReportScreen } from '@/components/report/report-screen';
+import { RequireRole } from '@/components/shell/screen';
 
 export default function Report(): ReactNode {
   return (
-    <Screen tab title="Report">
-      {null}
-    </Screen>
+    <RequireRole tab needs="director" title="Report">
+      <ReportScreen />
+    </RequireRole>
   );
 }

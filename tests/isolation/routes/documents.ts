@@ -1,4 +1,4 @@
-import { ask, lastDays, logoBody, picture } from '../../support/documents';
+import { ask, last30Days, logoBody, picture } from '../../support/documents';
 import type { Area, Row, Tenant } from '../area';
 
 const question = ({ ids, marker }: Tenant) => ({
@@ -26,7 +26,7 @@ export const area: Area = {
     await setLogo(tenant);
     for (let twice = 0; twice < 2; twice++) {
       ids.chatId = (await ask(owner, tenant, question(tenant))).chatId;
-      await owner.post(`${path}/reports`, lastDays(30, clock.now()));
+      await owner.post(`${path}/reports`, last30Days(clock.now()));
     }
   },
   routes: {
@@ -49,11 +49,11 @@ export const area: Area = {
     'GET /orgs/:id/reports': { access: 'director' },
     'GET /orgs/:id/reports/preview': {
       access: 'director',
-      calls: (_, { clock }) => [{ query: lastDays(30, clock.now()) }],
+      calls: (_, { clock }) => [{ query: last30Days(clock.now()) }],
     },
     'POST /orgs/:id/reports': {
       access: 'director',
-      calls: (_, { clock }) => [{ body: { ...lastDays(30, clock.now()), sections: ['tiers'] } }],
+      calls: (_, { clock }) => [{ body: { ...last30Days(clock.now()), sections: ['tiers'] } }],
     },
 
     'GET /orgs/:id/logo': { access: 'member' },

@@ -1,6 +1,5 @@
 import type { CveDetail } from '@/lib/contract/cve-detail';
 import type { ChatContext } from '@/lib/domain/analyst';
-import { foldDashes, parseCveId } from '@/lib/domain/cve-id';
 import type { OrgTx } from '../../db/database';
 import { readFinding } from '../findings/detail';
 import { tierTotals } from '../findings/totals';
@@ -17,11 +16,6 @@ import type { Facts, FindingFacts, OrganizationFacts, PublicCve } from './analys
 const MOST_PER_LIST = 8;
 const MAX_DESCRIPTION = 2000;
 const TOP_CVES = 5;
-const CVE_MENTION = /CVE[\s_-]{0,3}\d{4}[\s_-]{1,3}\d{4,19}/i;
-
-export function cveNamedIn(text: string): string | null {
-  return parseCveId(CVE_MENTION.exec(foldDashes(text))?.[0] ?? '');
-}
 
 const few = <T>(items: T[]) => items.slice(0, MOST_PER_LIST);
 const namesOf = (origins: { sourceName: string }[]) => [

@@ -1,4 +1,5 @@
 import type { Analyst, AnalystInput, Facts } from '../analyst';
+import { cveNamedIn } from '../named-cve';
 import { standingOf } from '../standing';
 import { cveAnswers } from './cve';
 import { findingAnswers } from './finding';
@@ -25,8 +26,7 @@ function paragraphsFor({ facts, question }: AnalystInput): Line[] {
   const answers = answersFor(facts);
   const topics = CUES.filter(([, cue]) => cue.test(question));
   if (topics.length > 0) return topics.flatMap(([topic]) => answers[topic]);
-  const namesItsCve = facts.about === 'cve' && question.toUpperCase().includes(facts.cve.id);
-  return namesItsCve ? answers.brief : [CANNOT_ANSWER];
+  return cveNamedIn(question) ? answers.brief : [CANNOT_ANSWER];
 }
 
 /** The default analyst. It needs no model, and nothing leaves the server. */

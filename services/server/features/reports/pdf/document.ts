@@ -1,9 +1,16 @@
-import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Content, Margins, TDocumentDefinitions } from 'pdfmake/interfaces';
 import type { ReportFigures } from '@/lib/contract/reports';
 import { readableOn } from '@/lib/domain/contrast';
 import { LIGHT } from '@/lib/domain/palette';
 import type { ReportSection } from '@/lib/domain/report';
-import { blockOf, freshnessOf, instantText, rangeText, summaryOf } from '@/lib/domain/report-text';
+import {
+  blockOf,
+  freshnessOf,
+  headlinesOf,
+  instantText,
+  rangeText,
+  summaryOf,
+} from '@/lib/domain/report-text';
 import { block, heading, MARGIN, printable, RULED, WIDTH } from './parts';
 
 export type ReportSource = {
@@ -37,6 +44,18 @@ function masthead({ figures, accent, logo }: ReportSource): Content {
     },
     { canvas: [{ type: 'rect', x: 0, y: 0, w: WIDTH, h: 2, color: accent }], marginTop: 10 },
   ];
+}
+
+function headlines(figures: ReportFigures): Content {
+  const columns = headlinesOf(figures).map(({ label, value }): Content => {
+    const stack = [
+      { text: value, fontSize: 20, bold: true },
+      { text: label, fontSize: 9, color: LIGHT.muted },
+    ];
+    const body = [[{ stack, fillColor: LIGHT.canvas, margin: [10, 6, 4, 5] as Margins }]];
+    return { table: { widths: ['*'], body }, layout: 'noBorders' };
+  });
+  return columns.length > 0 ? { columns, columnGap: 8, marginTop: 16 } : [];
 }
 
 function coverage(figures: ReportFigures, color: string): Content {
@@ -76,7 +95,7 @@ export function reportDocument(source: ReportSource): TDocumentDefinitions {
     header: (page) =>
       page > 1
         ? {
-            text: `${printable(orgName)} · ${rangeText(figures)}`,
+            text: printable(orgName),
             style: 'note',
             margin: [MARGIN, 28, MARGIN, 0],
           }
@@ -88,12 +107,13 @@ export function reportDocument(source: ReportSource): TDocumentDefinitions {
     }),
     content: [
       masthead(source),
+      headlines(figures),
       heading('Summary', color),
       ...summaryOf(figures).map((text) => ({ text, fontSize: 10.5, marginBottom: 5 })),
       ...blocks(true),
       coverage(figures, color),
-      { text: METHOD, style: 'note', marginTop: 16 },
       ...(details.length > 0 ? [{ stack: details, pageBreak: 'before' as const }] : []),
+      { stack: [{ text: METHOD, style: 'note' }], unbreakable: true, marginTop: 16 },
     ],
   };
 }

@@ -37,7 +37,7 @@ function shortened(title: string): string {
 }
 
 export function heading(text: string, color: string): Content {
-  return { text, color, fontSize: 13, bold: true, margin: [0, 20, 0, 4] };
+  return { text, color, fontSize: 13, bold: true, margin: [0, 16, 0, 4] };
 }
 
 function barChart(bars: ReportBar[]): Content {
@@ -84,7 +84,8 @@ function scoreBadge(score: number): Content {
   return { table: { widths: [28], body: [[cell]] }, layout: 'noBorders' };
 }
 
-function cveTable(rows: ReportRow[]): Content {
+/** `intro` heads the table on each page that it reaches, and is never left alone at the foot of one. */
+function cveTable(intro: Content[], rows: ReportRow[]): Content {
   const hasAssets = rows.some(({ exposure }) => exposure);
   const header = ['Score', 'Vulnerability', hasAssets ? 'Found on' : ''].map((text) => ({
     text,
@@ -106,23 +107,22 @@ function cveTable(rows: ReportRow[]): Content {
   return {
     table: {
       widths: [30, '*', hasAssets ? 88 : 0],
-      headerRows: 1,
+      headerRows: 2,
+      keepWithHeaderRows: 1,
       dontBreakRows: true,
-      body: [header, ...body],
+      body: [[{ stack: intro, colSpan: 3 }, '', ''], header, ...body],
     },
-    layout: RULED,
+    layout: {
+      ...RULED,
+      hLineWidth: (line) => (line < 2 ? 0 : 0.5),
+      paddingTop: (row) => (row < 2 ? 0 : 5),
+    },
   };
 }
 
-/** A section stays on one page. Ten rows of the longest titles fit on one. */
 export function block({ title, text, bars, rows }: ReportBlock, color: string): Content {
-  return {
-    unbreakable: true,
-    stack: [
-      heading(title, color),
-      { text, color: LIGHT.muted, marginBottom: 6 },
-      ...(bars ? [barChart(bars)] : []),
-      ...(rows?.length ? [cveTable(rows)] : []),
-    ],
-  };
+  const intro = [heading(title, color), { text, color: LIGHT.muted, marginBottom: 6 }];
+  // pdfmake drops what does not fit of an unbreakable block, so only one of a fixed height may be one.
+  if (rows?.length) return cveTable(intro, rows);
+  return { unbreakable: true, stack: [...intro, ...(bars ? [barChart(bars)] : [])] };
 }
