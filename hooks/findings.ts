@@ -27,7 +27,8 @@ import { useOrgMutation, type OrgMutation } from './org-mutation';
 import { routeKey, useOrgQuery } from './org-query';
 import { usePagedQuery, type PagedQuery } from './paged-query';
 
-const EXPORT_TIMEOUT_MS = 10 * MINUTE;
+/** For a call that reads or changes a whole list. */
+export const BULK_TIMEOUT_MS = 10 * MINUTE;
 
 export function useFindings(query: FindingQuery, enabled = true): PagedQuery<Page<Finding>> {
   return usePagedQuery(listFindings, { query }, { keep: !query.q, enabled });
@@ -73,6 +74,6 @@ export function useExportFindings(): UseMutationResult<Download, Error, FindingQ
   const { id } = useOrg();
   return useMutation({
     mutationFn: (query) =>
-      download(exportFindings, { params: { id }, query, timeoutMs: EXPORT_TIMEOUT_MS }),
+      download(exportFindings, { params: { id }, query, timeoutMs: BULK_TIMEOUT_MS }),
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider, PagedList, Text, useTheme } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/paged-query';
+import type { QueryState } from '@/hooks/query-state';
 import type { Page } from '@/lib/contract/common';
 import type { Finding, FindingGroup } from '@/lib/contract/findings';
 import { scopeLimitOf } from './coverage';
@@ -62,6 +63,9 @@ export function FindingList({ listing, rows, lead, aside }: Props): ReactNode {
 }
 
 /** The rows as a screen's main query: a refresh also reads the counts and the tool's health. */
-export function withListing(rows: Rows, listing: Listing): Rows {
-  return { ...rows, refetch: () => Promise.all([rows.refetch(), listing.refresh()]) };
+export function withListing(rows: Rows, listing: Listing, other?: QueryState): Rows {
+  return {
+    ...rows,
+    refetch: () => Promise.all([rows.refetch(), listing.refresh(), other?.refetch()]),
+  };
 }
