@@ -71,12 +71,12 @@ export function afterReport(
   if (state === 'out_of_scope') return { state, ...kept, cause: 'out_of_scope' };
 
   const cause = state === 'suppressed' ? 'suppressed' : 'reopened';
-  if (before.chosen === 'accepted') return { state, ...kept, cause };
+  if (before.chosen === 'accepted') return { state, cause, ...kept };
   if (state === 'suppressed' && before.state === 'open') return { state, ...cleared, cause };
   if (before.chosen === 'resolved' && before.chosenAt) {
     const dayLater = now.getTime() - before.chosenAt.getTime() >= DAY;
     if (changed || dayLater)
       return { state, ...cleared, cause: changed ? 'changed' : 'still_open' };
   }
-  return { state, ...kept, cause };
+  return { state, cause, ...kept };
 }

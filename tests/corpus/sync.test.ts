@@ -6,9 +6,7 @@ import { startServer, type TestServer } from '../support/server';
 
 let server: TestServer;
 beforeAll(async () => {
-  // Soon after the newest recording, so that none of its closed findings is too old to keep.
   server = await startServer({
-    at: new Date('2026-08-08T00:00:00Z'),
     standIn: { corpus: corpusPath() },
   });
   server.standIn.feeds.useKevCatalog('2026.08.07');

@@ -43,10 +43,12 @@ export function toRated(flaw: Omit<FlawRow, 'id'>, tools: Map<Tool, ToolState>, 
 export function toFinding(row: FindingRow, tools: Map<Tool, ToolState>, now: Date): Finding {
   const rated = toRated(row, tools, now);
   const module = tools.get(row.tool)?.modules.find(({ module }) => module === row.module);
-  const readAt = isPresent(row.state) && !module?.empty_since ? module?.read_at : null;
+  const readAt = module?.empty_since ? null : module?.read_at;
+  const seenAt = row.seen_at.getTime();
+  const lastSeen = isPresent(row.state)
+    ? Math.max(seenAt, readAt?.getTime() ?? 0)
+    : Math.min(seenAt, row.resolved_at?.getTime() ?? seenAt);
   return {
-    ...rated,
-    stale: rated.stale && isPresent(row.state),
     id: row.id,
     externalId: row.external_id,
     assetId: row.asset_id,
@@ -55,6 +57,8 @@ export function toFinding(row: FindingRow, tools: Map<Tool, ToolState>, now: Dat
     status: row.status,
     resolution: row.resolution,
     firstSeen: row.first_seen.toISOString(),
-    lastSeen: (readAt && readAt > row.seen_at ? readAt : row.seen_at).toISOString(),
+    lastSeen: new Date(lastSeen).toISOString(),
+    ...rated,
+    stale: rated.stale && isPresent(row.state),
   };
 }

@@ -17,7 +17,7 @@ async function dropClosed(tx: OrgTx, before: Date): Promise<number> {
       select held.id from flaws f cross join lateral (
         select id from findings
         where org_id = ${tx.orgId} and flaw_id = f.id and status = 'resolved'
-          and resolved_at < ${before} and not state = ${anyOf(PRESENT)}
+          and greatest(resolved_at, seen_at) < ${before} and not state = ${anyOf(PRESENT)}
         offset 0) held
       where f.org_id = ${tx.orgId} and f.resolved > 0 limit ${BATCH}
     ), dropped as (

@@ -71,8 +71,10 @@ export async function snapshotFleet(run: Run): Promise<void> {
   const { takenAt } = fleet;
   const rule = sensorRule(fleet.builds, fleet.hosts);
   const hosts = fleet.hosts.map((host) => ({
-    ...host,
+    id: host.id,
     before: host,
+    contained: host.contained,
+    reduced_functionality: host.reduced_functionality,
     platform: host.platform ?? UNKNOWN,
     version: host.version ?? UNKNOWN,
     liveness: livenessOf(host.last_seen, takenAt),

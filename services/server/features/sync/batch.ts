@@ -1,17 +1,18 @@
 import type { Software } from '@/lib/matching/software';
 import { isPresent, type ToolState } from '@/lib/domain/finding-lifecycle';
 import type { AssetType, Tool } from '@/lib/domain/vocabulary';
-import type {
-  AssetRef,
-  ObservedAsset,
-  ObservedFinding,
-  ObservedPage,
-} from '../../connectors/connector';
+import type { ObservedAsset, ObservedFinding, ObservedPage } from '../../connectors/connector';
 import { derivedId, fingerprint } from '../findings/ids';
 import type { ReportedFlaw } from '../findings/rating';
 
-/** Whose records these are. */
-export type Owner = { orgId: string; tool: Tool; module: string };
+/** Whose records these are. `origin` is the vendor's account and region. */
+export type Owner = {
+  orgId: string;
+  tool: Tool;
+  module: string;
+  origin: string;
+  isFirstRead: boolean;
+};
 
 /** `name` is null when only its software names it. */
 export type BatchAsset = Omit<ObservedAsset, 'name'> & { name: string | null; listed: boolean };
@@ -55,9 +56,9 @@ function prepare(owner: Owner, page: ObservedPage): Batch {
     const software = { vendor, name, version, platform, format };
     batch.links.push({ assetId, hash: hashOf(JSON.stringify(software)), software });
   };
-  const name = (asset: AssetRef, listed: boolean) => {
-    const id = assetIdOf(asset.externalId);
-    batch.assets.set(id, { ...asset, name: asset.name.slice(0, MAX_NAME), listed });
+  const name = ({ externalId, name, type, host }: ObservedAsset, listed: boolean) => {
+    const id = assetIdOf(externalId);
+    batch.assets.set(id, { externalId, name: name.slice(0, MAX_NAME), type, host, listed });
     return id;
   };
 
@@ -80,15 +81,11 @@ function prepare(owner: Owner, page: ObservedPage): Batch {
   return batch;
 }
 
-/** A program is a much smaller write than a finding, so a batch holds more of them. */
-const PROGRAMS_PER_RECORD = 4;
-
 export function* batchesOf(owner: Owner, page: ObservedPage, size: number): Generator<Batch> {
   for (const kind of ['assets', 'findings', 'software'] as const) {
     const records = page[kind] ?? [];
-    const step = kind === 'software' ? size * PROGRAMS_PER_RECORD : size;
-    for (let start = 0; start < records.length; start += step)
-      yield prepare(owner, { [kind]: records.slice(start, start + step) });
+    for (let start = 0; start < records.length; start += size)
+      yield prepare(owner, { [kind]: records.slice(start, start + size) });
   }
 }
 

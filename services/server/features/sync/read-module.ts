@@ -12,6 +12,7 @@ import { keyOf, Seen } from './seen';
 import { storeAssets } from './store-assets';
 import { storeFindings } from './store-findings';
 import { storeSoftware } from './store-software';
+import { activeAssets } from './sweep-assets';
 
 /** What a read met. */
 export type Reading = {
@@ -40,11 +41,10 @@ function storeBuilds(tx: OrgTx, builds: SensorBuild[]): Promise<number> {
 export async function readModule(
   run: Run,
   module: Module,
-  origin: string,
+  owner: Owner,
   request: ReadRequest,
 ): Promise<Reading> {
   const { ctx, orgId, tool } = run;
-  const owner: Owner = { orgId, tool, module: module.id };
   const reading: Reading = {
     records: 0,
     rejected: 0,
@@ -56,14 +56,16 @@ export async function readModule(
   };
   const builds: SensorBuild[] = [];
   let total: number | null = null;
+  const isListed = sql<boolean>`listed and origin = ${owner.origin}`;
+  const settled = new Set(module.provides === 'assets' ? [] : await activeAssets(run, isListed));
 
   async function* batches(): AsyncGenerator<Batch> {
-    for await (const page of readAhead(module.read(request))) {
+    for await (const page of module.read(request)) {
       total = page.total ?? total;
       builds.push(...(page.sensorBuilds ?? []));
       for (const { ref, reason } of page.rejected ?? []) {
         if (reading.rejected++ < LOGGED_REJECTIONS)
-          ctx.log.warn({ ...owner, reason }, 'A record could not be read');
+          ctx.log.warn({ orgId, tool, module: module.id, reason }, 'A record could not be read');
         const id = recordId(owner, module.provides === 'assets' ? 'asset' : 'finding', ref);
         reading.ids.add(keyOf(id));
         if (module.provides === 'assets') reading.unread.add(id);
@@ -74,7 +76,7 @@ export async function readModule(
   }
 
   async function store(tx: OrgTx, batch: Batch): Promise<number> {
-    const assets = await storeAssets(tx, owner, origin, batch);
+    const assets = await storeAssets(tx, owner, batch, settled);
     const findings = await storeFindings(tx, owner, batch.findings, ctx.now());
     const links = batch.links.filter(({ assetId }) => !assets.retired.has(assetId));
     const software = await storeSoftware(tx, module.id, links);

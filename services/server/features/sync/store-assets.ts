@@ -29,19 +29,25 @@ export type StoredAssets = {
   returned: boolean;
 };
 
-/** What a listing says of an asset outranks what a finding or a program says of it in passing. */
+/**
+ * What a listing says of an asset outranks what a finding or a program says of it in passing, so the
+ * `settled` ones, which are listed, need no look.
+ */
 export async function storeAssets(
   tx: OrgTx,
-  { tool }: Owner,
-  origin: string,
+  { tool, origin }: Owner,
   { assets, findings, links }: Batch,
+  settled: Set<string>,
 ): Promise<StoredAssets> {
+  const unsettled = [...assets].filter(([id]) => !settled.has(id));
+  const result = { written: 0, retired: new Set<string>(), returned: false };
+  if (unsettled.length === 0) return result;
   const rows = await tx.db
     .selectFrom('assets')
     .select(['id', 'name', 'type', 'origin', 'listed', 'retired_at', 'platform', 'os_version'])
     .select(['role', 'last_seen', 'sensor_version', 'contained', 'reduced_functionality'])
     .where('org_id', '=', tx.orgId)
-    .where('id', '=', anyOf(assets.keys()))
+    .where('id', '=', anyOf(unsettled.map(([id]) => id)))
     .execute();
   const stored = new Map(rows.map(({ id, ...row }) => [id, row]));
   const inUse = new Set(
@@ -49,8 +55,7 @@ export async function storeAssets(
   );
 
   const [added, changed] = [[] as { id: string }[], [] as { id: string }[]];
-  const result = { retired: new Set<string>(), returned: false };
-  for (const [id, asset] of assets) {
+  for (const [id, asset] of unsettled) {
     const before = stored.get(id);
     let after = columnsOf(asset, origin);
     if (before?.listed && !asset.listed) after = { ...before, origin };
@@ -62,8 +67,8 @@ export async function storeAssets(
     if (asset.listed && before?.retired_at) result.returned = true;
     if (before && isDeepStrictEqual(before, after)) continue;
 
-    const row = { id, ...after, search: searchable(after.name) };
-    const created = { ...row, tool, external_id: asset.externalId };
+    const row = { id, search: searchable(after.name), ...after };
+    const created = { tool, external_id: asset.externalId, ...row };
     if (before) changed.push(row);
     else added.push(created);
   }

@@ -60,7 +60,9 @@ export async function storeFindings(
   const news = findings.flatMap(({ id, assetId, digest, state, observed }) => {
     const before = stored.get(id) ?? null;
     const updatedAt = new Date(observed.updatedAt);
-    const isOldFix = state === 'fixed' && now.getTime() - updatedAt.getTime() > KEPT_CLOSED;
+    // A tool can go on listing a fix that we have pruned, which must not be counted twice.
+    const isOldFix =
+      state === 'fixed' && !owner.isFirstRead && now.getTime() - updatedAt.getTime() > KEPT_CLOSED;
     if (!before && (state === 'out_of_scope' || isOldFix)) return [];
     const { cause, ...life } = afterReport(
       before ? lifeOf(before) : { state, chosen: null, chosenAt: null },
@@ -82,7 +84,7 @@ export async function storeFindings(
       text_id: text.id,
       digest,
       first_seen: before && before.first_seen < firstSeen ? before.first_seen : firstSeen,
-      seen_at: before && !isPresent(before.state) && !isPresent(state) ? before.seen_at : at,
+      seen_at: before && !isPresent(before.state) && !isPresent(state) ? before.seen_at : now,
       updated_at: updatedAt,
       external_id: observed.externalId,
       details: own,

@@ -71,7 +71,7 @@ function close(run: Run, sweep: Sweep, ids: string[]): Promise<void> {
       const state = isFixed ? 'fixed' : 'out_of_scope';
       const { cause, ...life } = afterReport(lifeOf(before), { state, changed: false }, at);
       const isLater = sweep.lastSeen && sweep.lastSeen > before.seen_at;
-      const columns = { ...placeOf(before), seen_at: isLater ? sweep.lastSeen : before.seen_at };
+      const columns = { seen_at: isLater ? sweep.lastSeen : before.seen_at, ...placeOf(before) };
       return { before, columns, life, cause, at };
     });
     await applyChanges(tx, run.tool, at, changes);

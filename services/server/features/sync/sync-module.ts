@@ -88,6 +88,13 @@ export async function syncModule(run: Run, module: Module, scope: Scope): Promis
   // Half a sweep in a new scope must not be forgotten if the Admin then returns to the old one.
   if (state.scope !== scopeKey)
     await run.write((tx) => updateModule(tx, run.tool, module.id, { scope: null }));
+  const owner = {
+    orgId: run.orgId,
+    tool: run.tool,
+    module: module.id,
+    origin,
+    isFirstRead: !state.read_at,
+  };
   const asked = new Set(state.watched);
   const request = { watchlist, newlyWatched: watchlist.filter((id) => !asked.has(id)) };
   const done = {
@@ -101,14 +108,14 @@ export async function syncModule(run: Run, module: Module, scope: Scope): Promis
   // Changes come first even on the day of a complete read: only they say why a finding closed.
   const changes =
     since && (hasFindings || !isComplete)
-      ? await readModule(run, module, origin, { ...request, since })
+      ? await readModule(run, module, owner, { ...request, since })
       : null;
   if (!isComplete) {
     const rejected = changes?.rejected || state.rejected;
     return run.write((tx) => updateModule(tx, run.tool, module.id, { ...done, rejected }));
   }
 
-  const reading = await readModule(run, module, origin, { ...request, since: null });
+  const reading = await readModule(run, module, owner, { ...request, since: null });
   // A tool that has lost its data also answers with nothing, so that is believed only a day later.
   const isDoubtful = reading.records === 0 && (await holdsAnything(run, module));
   const emptySince = isDoubtful ? (state.empty_since ?? startedAt) : null;
