@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PushAlerts } from '@/components/inbox/push-alerts';
 import { useTheme, useWide } from '@/components/ui';
 import { OrgGate } from './org-gate';
 import { ScreenStack } from './screen-stack';
@@ -14,6 +15,7 @@ export function OrgLayout(): ReactNode {
         {wide && <SideRail />}
         <View style={tw('flex-1')}>
           <ScreenStack />
+          <PushAlerts />
         </View>
       </View>
     </OrgGate>

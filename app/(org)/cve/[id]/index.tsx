@@ -1,0 +1,1 @@
+export { CveScreen as default } from '@/components/cve/cve-screen';

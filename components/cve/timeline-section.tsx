@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatDate, formatTime, Section, Text, useTheme } from '@/components/ui';
+import type { CveDetail } from '@/lib/contract/cve-detail';
+import { FirstFew } from './first-few';
+
+export function TimelineSection({ events }: { events: CveDetail['timeline'] }): ReactNode {
+  const { tw } = useTheme();
+  if (events.length === 0) return null;
+  return (
+    <Section padded title="Timeline, newest first">
+      <FirstFew>
+        {[...events].reverse().map(({ at, dayOnly, kind, text, sourceName }, index) => {
+          const attack = kind === 'zero_day' || kind === 'exploited' || kind === 'kev_added';
+          return (
+            <View key={index} style={tw('flex-row gap-2.5')}>
+              <View
+                style={tw(
+                  'mt-1.5 h-2.5 w-2.5 rounded-full border',
+                  attack ? 'border-ink bg-ink' : 'border-edge',
+                )}
+              />
+              <View style={tw('flex-1')}>
+                <Text>{text}</Text>
+                <Text variant="small" color="muted">
+                  {dayOnly ? formatDate(at.slice(0, 10)) : `${formatDate(at)}, ${formatTime(at)}`} ·{' '}
+                  {sourceName}
+                </Text>
+              </View>
+            </View>
+          );
+        })}
+      </FirstFew>
+    </Section>
+  );
+}
