@@ -38,6 +38,8 @@ const toolStatus = z.object({
     z.object({
       id: z.string(),
       label: z.string(),
+      /** Null until the first sync. */
+      provides: z.enum(['assets', 'findings', 'software', 'sensorBuilds']).nullable(),
       status: moduleStatus,
       error: z.string().nullable(),
       lastReadAt: instant.nullable(),

@@ -32,7 +32,7 @@ export type FindingsTables = {
     last_error: string | null;
     /** The end of the last sync without a failure. */
     last_sync_at: Date | null;
-    /** The end of the first sync that left no module unread, denied ones aside. */
+    /** The end of the first sync that read any module. */
     first_synced_at: Date | null;
     /** Stays set after a crash, which makes the sync due again. */
     running_since: Date | null;

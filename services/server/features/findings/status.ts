@@ -51,7 +51,8 @@ const nameOf = ({ subject, title }: { subject: string; title: string }) =>
 export async function setStatus(tx: OrgTx, findingId: string, decision: Decision): Promise<void> {
   await lockFindings(tx);
   const row = await findingRow(tx, findingId);
-  if (decision.status !== 'resolved' && !afterChoice(lifeOf(row), decision.status, decision.at)) {
+  const isAlreadySo = decision.status === row.status && !decision.note;
+  if (!isAlreadySo && !afterChoice(lifeOf(row), decision.status, decision.at)) {
     throw new ApiError(
       'conflict',
       'The tool has closed this finding. It reopens by itself if the tool reports it again.',

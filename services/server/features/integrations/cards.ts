@@ -38,9 +38,10 @@ function cardOf(tool: Tool, state: ToolState | undefined, now: Date) {
       modules.some(({ module, read_at }) => read_at && isStale(state, module, now)),
     progress: state ? progressOf(state) : null,
     nextSyncAt: isDisabled ? null : (state?.due_at?.toISOString() ?? null),
-    modules: modules.map(({ module, label, status, error, read_at, rejected }) => ({
+    modules: modules.map(({ module, label, provides, status, error, read_at, rejected }) => ({
       id: module,
       label,
+      provides,
       status,
       error,
       lastReadAt: read_at?.toISOString() ?? null,

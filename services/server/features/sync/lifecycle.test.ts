@@ -241,12 +241,15 @@ test('tiers follow KEV both ways without a sync', async () => {
   expect(await detail(null)).toMatchObject({ tier: 'P2', score: 49, kev: false });
 });
 
-test('a CVE that enters the watchlist is asked for at once, however old its findings', async () => {
+test('a CVE that enters the watchlist is asked for at once, and for as long as it is held', async () => {
   const { org, cve, statuses } = await scene('kev');
   await org.wait(20 * MINUTE).then(org.sync);
   expect(await statuses()).toEqual([undefined, undefined, undefined]);
   await publishCves(server.ctx, [{ id: cve, zeroDayReportedAt: server.clock.now() }]);
   await server.settle();
+  expect(await statuses()).toEqual(['open', 'open', undefined]);
+  await org.wait(40 * DAY).then(org.sync);
+  expect(await org.list()).toMatchObject([{ stale: false }, { stale: false }]);
   expect(await statuses()).toEqual(['open', 'open', undefined]);
 });
 

@@ -3,6 +3,7 @@ import type { Tool } from '@/lib/domain/vocabulary';
 import type { Module } from '../../connectors/connector';
 import { CONNECTORS } from '../../connectors/registry';
 import type { Context } from '../../context';
+import type { OrgTx } from '../../db/database';
 import { lockFindings } from '../findings/lock';
 import { recordDailyTiers } from '../findings/totals';
 import { snapshotFleet } from '../fleet/snapshot';
@@ -66,16 +67,32 @@ async function attempt(run: Run, module: Module, scope: Scope): Promise<Failure 
   }
 }
 
+/** A zero-day that assets still hold is read on after it has ceased to be current. */
+async function heldZeroDays(tx: OrgTx, tool: Tool): Promise<string[]> {
+  const rows = await tx.db
+    .selectFrom('subject_assets')
+    .innerJoin('cves', 'cves.id', 'subject')
+    .select('subject')
+    .where((eb) => eb.and({ org_id: tx.orgId, tool, is_zero_day: true }))
+    .execute();
+  return rows.map(({ subject }) => subject);
+}
+
 async function readTool(run: Run, row: IntegrationRow, watchlist: string[]) {
   const { ctx, tool, signal } = run;
   const io = { http: ctx.http, now: ctx.now, signal };
   const { account, region, modules } = await CONNECTORS[tool].open(io, connectionOf(ctx, row));
-  await run.write(async (tx) => {
+  const held = await run.write(async (tx) => {
     await registerModules(tx, tool, modules);
     await updateIntegration(tx, tool, { region });
+    return heldZeroDays(tx, tool);
   });
 
-  const scope = { origin: `${account} ${region}`, filters: row.filters, watchlist };
+  const scope: Scope = {
+    origin: `${account} ${region}`,
+    filters: row.filters,
+    watchlist: [...new Set([...watchlist, ...held])],
+  };
   const outcomes: (Failure | null)[] = [];
   const fleetRead = modules.findLast(({ provides }) => provides === 'sensorBuilds');
   for (const module of modules) {
@@ -94,10 +111,9 @@ function finish(run: Run, row: IntegrationRow, startedAt: Date, outcomes: (Failu
   return run.write(async (tx) => {
     await updateIntegration(tx, run.tool, {
       ...health,
-      ...(health.status === 'ok' && {
-        last_sync_at: now,
-        first_synced_at: row.first_synced_at ?? now,
-      }),
+      ...(health.status === 'ok' && { last_sync_at: now }),
+      // Alerts wait for this, so one module that keeps failing must not hold it back.
+      ...(outcomes.includes(null) && { first_synced_at: row.first_synced_at ?? now }),
       running_since: null,
       due_at: next > now ? next : shift(now, INTERVAL),
     });
