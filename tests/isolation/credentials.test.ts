@@ -26,7 +26,7 @@ const connections = () => ({
 async function everythingReadBy(caller) {
   const bodies: unknown[] = [];
   for (const [route, row] of ORG_ROWS.filter(([route]) => route.startsWith('GET ')))
-    for (const call of await callsOf(row, org, server)) {
+    for (const call of await callsOf(row, org, server, caller)) {
       const { status, body } = await send(caller, route, org, call);
       expect([200, 403], route).toContain(status);
       bodies.push(body);

@@ -5,7 +5,7 @@ import { APP_ROLE } from '@/services/server/db/engine';
 import { catalogProblems, rowsOf } from './tables';
 import { createTenant, fill, startWithCves } from './tenants';
 
-const { DATABASE_URL } = process.env;
+const DATABASE_URL = process.env.DATABASE_URL;
 
 // Managed PostgreSQL services give such an account, and never a superuser.
 test.runIf(DATABASE_URL)(

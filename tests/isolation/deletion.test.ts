@@ -73,13 +73,13 @@ test('tables added later are purged too, in batches that an interruption does no
   ];
   await server.ctx.db.engine.asOwner((client) =>
     client.query(`
-      create table a_parent (org_id uuid references organizations, id int, primary key (org_id, id));
-      create table b_child (org_id uuid, id int, parent int, primary key (org_id, id), foreign key (org_id, parent) references a_parent);
-      insert into a_parent values ('${org.id}', 1), ('${neighbour.id}', 1);
-      insert into b_child select '${org.id}', n, 1 from generate_series(1, 12000) n;
-      call isolate('a_parent');
-      call isolate('b_child');
-      grant select, delete on a_parent, b_child to ${APP_ROLE}`),
+      create table z_parent (org_id uuid references organizations, id int, primary key (org_id, id));
+      create table y_child (org_id uuid, id int, parent int, primary key (org_id, id), foreign key (org_id, parent) references z_parent);
+      insert into z_parent values ('${org.id}', 1), ('${neighbour.id}', 1);
+      insert into y_child select '${org.id}', n, 1 from generate_series(1, 12000) n;
+      call isolate('z_parent');
+      call isolate('y_child');
+      grant select, delete on z_parent, y_child to ${APP_ROLE}`),
   );
   await deleteOnly(org);
 
@@ -92,13 +92,13 @@ test('tables added later are purged too, in batches that an interruption does no
     await expect(purgeOrg(server.ctx, org.id, { throwIfAborted } as AbortSignal)).rejects.toThrow(
       'aborted',
     );
-    children = (await rowsOf(server, org)).b_child.length;
+    children = (await rowsOf(server, org)).y_child.length;
   }
   expect(children).toBeGreaterThan(0);
 
   await server.runDue('purge');
   expect(await allRows(org)).toEqual([]);
-  expect((await rowsOf(server, neighbour)).a_parent).toHaveLength(1);
+  expect((await rowsOf(server, neighbour)).z_parent).toHaveLength(1);
 });
 
 test('an organization that is not deleted is never purged', async () => {

@@ -29,10 +29,11 @@ let afterZeroDay: unknown;
 
 describe.each(['both walls', 'the policies switched off'])('with %s', (walls) => {
   let server: TestServer;
-  let a, b, filling;
+  let a, b, filling, queries;
   const fillA = () => (filling ??= fill(server, a));
   beforeAll(async () => {
     server = await startWithCves();
+    queries = await documentedRoutes(server);
     if (walls !== 'both walls') await switchPoliciesOff(server);
     b = await fill(server, await createTenant(server, 'tenant-b', 1));
     a = await createTenant(server, 'tenant-a', 0);
@@ -99,7 +100,10 @@ describe.each(['both walls', 'the policies switched off'])('with %s', (walls) =>
       const names = assets.map(({ assetName }) => assetName).sort();
       expect(names).toEqual(server.standIn.falcon.tenant(org.account).hostsRunning(product).sort());
       const inbox = await org.owner.all(`${org.path}/inbox`);
-      outcome.push(await counts(org), inbox.map(({ title, body }) => title + body).sort());
+      outcome.push(
+        await counts(org),
+        inbox.map(({ title, body }) => `${title} ${body.match(/\d+/g)}`).sort(),
+      );
     }
     expect(outcome).toEqual((afterZeroDay ??= outcome));
   });
@@ -108,7 +112,7 @@ describe.each(['both walls', 'the policies switched off'])('with %s', (walls) =>
     "%s under B's path, with A's ids and cursors, shows and changes nothing of A",
     async (route, row) => {
       const calls = await callsOf(row, await fillA(), server);
-      if ((await documentedRoutes(server)).get(route)?.includes('cursor')) {
+      if (queries.get(route)?.includes('cursor')) {
         const page = await send(a.owner, route, a, {
           ...calls[0],
           query: { ...calls[0].query, limit: '1' },

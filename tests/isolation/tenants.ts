@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { ASSIGNABLE_ROLES } from '@/lib/domain/roles';
+import { pollNow } from '@/services/server/features/intel/poll';
 import type { ApiClient } from '../support/api';
 import { addMember } from '../support/members';
 import { startServer, type TestServer, type TestServerOptions } from '../support/server';
@@ -20,7 +21,8 @@ export async function startWithCves(env?: TestServerOptions['env']) {
     env,
     standIn: { cves: 40, falcon: { tenants: [fleet, fleet] } },
   });
-  await server.runDue('poll');
+  await pollNow(server.ctx, ['nvd', 'kev', 'epss', 'bleepingcomputer']);
+  await server.settle();
   return server;
 }
 

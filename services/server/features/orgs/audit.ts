@@ -1,11 +1,10 @@
-import { sql } from 'kysely';
-import { z } from 'zod';
-import { id, type Page } from '@/lib/contract/common';
+import type { Page } from '@/lib/contract/common';
 import type { AuditAction, AuditEvent, listAudit } from '@/lib/contract/orgs';
 import type { Parsed } from '@/lib/contract/route';
 import { DAY, shift } from '@/lib/domain/time';
-import { readCursor, toPage } from '../../db/cursor';
+import { toPage } from '../../db/cursor';
 import type { OrgTx } from '../../db/database';
+import { olderThan } from '../../db/time-cursor';
 import type { SignedInUser } from '../auth/authenticate';
 
 const RETENTION = 730 * DAY;
@@ -20,22 +19,19 @@ export async function recordAudit(tx: OrgTx, { actor, ...entry }: AuditEntry): P
     .execute();
 }
 
-const auditKey = z.tuple([z.iso.datetime().transform((text) => new Date(text)), id]);
-
 export async function readAudit(
   tx: OrgTx,
   { cursor, limit, action }: Parsed<typeof listAudit, 'query'>,
 ): Promise<Page<AuditEvent>> {
-  const after = readCursor(cursor, auditKey);
   let query = tx.db
     .selectFrom('audit_log')
     .select(['id', 'at', 'actor_email as actorEmail', 'action', 'summary'])
     .where('org_id', '=', tx.orgId)
+    .where(olderThan('at', cursor))
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
   if (action) query = query.where('action', '=', action);
-  if (after) query = query.where(sql<boolean>`(at, id) < (${sql.join(after)})`);
   return toPage(
     await query.execute(),
     limit,

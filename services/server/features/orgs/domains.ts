@@ -4,6 +4,7 @@ import { identityOf, type IdentityDb } from '../../db/identity';
 import { ApiError } from '../../errors';
 import type { SignedInUser } from '../auth/authenticate';
 import { changeOrg, type Change } from './change';
+import { unlessOrgDeleted } from './each-org';
 import { isPublicMail } from './public-mail';
 
 const UNIQUE_VIOLATION = '23505';
@@ -74,7 +75,7 @@ function orgToJoin(db: IdentityDb, user: SignedInUser): Promise<{ id: string } |
 export async function joinByDomain(ctx: Context, user: SignedInUser): Promise<void> {
   const org = await orgToJoin(identityOf(ctx.db), user);
   if (!org) return;
-  await changeOrg(ctx, { user, org }, 'anyone', async ({ db, orgId, at, audit }) => {
+  const join = async ({ db, orgId, at, audit }: Change) => {
     if ((await orgToJoin(db, user))?.id !== orgId) return;
     await db
       .insertInto('memberships')
@@ -92,8 +93,6 @@ export async function joinByDomain(ctx: Context, user: SignedInUser): Promise<vo
       .where((eb) => eb.and({ org_id: orgId, email: user.email, role: 'member' }))
       .execute();
     await audit('membership', `Joined as Member by the domain ${domainOf(user.email)}`);
-  }).catch((error: unknown) => {
-    const deletedMeanwhile = error instanceof ApiError && error.code === 'not_found';
-    if (!deletedMeanwhile) throw error;
-  });
+  };
+  await unlessOrgDeleted(() => changeOrg(ctx, { user, org }, 'anyone', join));
 }
