@@ -34,7 +34,7 @@ function CveRow({ row }: { row: ReportRow }): ReactNode {
           {row.title}
         </Text>
         <Text variant="small" color="muted">
-          {[row.facts, row.exposure].filter(Boolean).join(' · ')}
+          {[row.facts, row.exposure].filter(Boolean).join('\n')}
         </Text>
       </View>
     </View>

@@ -37,11 +37,7 @@ export function RangeSection({ choice, today, problem, onChange }: Props): React
     </View>
   );
   return (
-    <Section
-      padded
-      title="Date range"
-      footer={`Days are in ${timeZone.replaceAll('_', ' ')} time.`}
-    >
+    <Section padded title="Date range" footer={`Time zone: ${timeZone.replaceAll('_', ' ')}`}>
       <ChipRow wrap label="Presets">
         {PRESETS.map((days) => (
           <Chip

@@ -108,7 +108,7 @@ function cveTable(intro: Content[], rows: ReportRow[]): Content {
     table: {
       widths: [30, '*', hasAssets ? 88 : 0],
       headerRows: 2,
-      keepWithHeaderRows: 1,
+      keepWithHeaderRows: Math.min(rows.length, 3),
       dontBreakRows: true,
       body: [[{ stack: intro, colSpan: 3 }, '', ''], header, ...body],
     },
