@@ -16,7 +16,11 @@ const PARTS: Record<Part['part'], { label: string; fill: string }> = {
 const pointsOf = ({ points, pending }: Part) =>
   pending ? 'pending' : `${Number(points.toFixed(1))}`;
 
-export function ScoreSection({ cve: { score, scoreParts } }: { cve: CveDetail }): ReactNode {
+export function ScoreSection({
+  cve: { score, scoreParts, epssPercentile },
+}: {
+  cve: CveDetail;
+}): ReactNode {
   const { tw } = useTheme();
   return (
     <Section padded title={`Score ${score} of 100`}>
@@ -39,6 +43,9 @@ export function ScoreSection({ cve: { score, scoreParts } }: { cve: CveDetail })
             <Text>{PARTS[part.part].label}</Text>
             <Text variant="small" color="muted">
               {part.origin}
+              {part.part === 'epss' && epssPercentile !== null
+                ? `. Percentile ${Math.floor(epssPercentile * 100)}`
+                : ''}
             </Text>
           </View>
           <Text variant="strong">

@@ -4,6 +4,11 @@ import { formatDate, formatTime, Section, Text, useTheme } from '@/components/ui
 import type { CveDetail } from '@/lib/contract/cve-detail';
 import { FirstFew } from './first-few';
 
+const REPORTS: Partial<Record<CveDetail['timeline'][number]['kind'], string>> = {
+  zero_day: 'Zero-day reported: ',
+  exploited: 'Attacks reported: ',
+};
+
 export function TimelineSection({ events }: { events: CveDetail['timeline'] }): ReactNode {
   const { tw } = useTheme();
   if (events.length === 0) return null;
@@ -11,7 +16,7 @@ export function TimelineSection({ events }: { events: CveDetail['timeline'] }): 
     <Section padded title="Timeline, newest first">
       <FirstFew>
         {[...events].reverse().map(({ at, dayOnly, kind, text, sourceName }, index) => {
-          const attack = kind === 'zero_day' || kind === 'exploited' || kind === 'kev_added';
+          const attack = kind in REPORTS || kind === 'kev_added';
           return (
             <View key={index} style={tw('flex-row gap-2.5')}>
               <View
@@ -21,10 +26,13 @@ export function TimelineSection({ events }: { events: CveDetail['timeline'] }): 
                 )}
               />
               <View style={tw('flex-1')}>
-                <Text>{text}</Text>
+                <Text>
+                  {REPORTS[kind]}
+                  {text}
+                </Text>
                 <Text variant="small" color="muted">
-                  {dayOnly ? formatDate(at.slice(0, 10)) : `${formatDate(at)}, ${formatTime(at)}`} ·{' '}
-                  {sourceName}
+                  {dayOnly ? formatDate(at.slice(0, 10)) : `${formatDate(at)}, ${formatTime(at)}`}
+                  {text.includes(sourceName) ? '' : ` · ${sourceName}`}
                 </Text>
               </View>
             </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon, plural, Text, Touchable, useTheme } from '@/components/ui';
+import { Badge, plural, Text, Touchable, useTheme } from '@/components/ui';
 import type { Cve } from '@/lib/contract/cves';
 import { assetsText } from './cve-marks';
 
@@ -9,13 +9,16 @@ export function ActNow({ cves }: { cves: Cve[] }): ReactNode {
   const { tw } = useTheme();
   if (cves.length === 0) return null;
   return (
-    <View role="region" aria-label="Act now" style={tw('gap-1.5 bg-critical-soft pb-2.5 pt-2')}>
+    <View
+      role="region"
+      aria-label="Act now"
+      style={tw('gap-1.5 border-b border-line bg-canvas pb-2.5 pt-2')}
+    >
       <View style={tw('flex-row flex-wrap items-center gap-x-1.5 px-4')}>
-        <Icon name="zap" size={14} color="critical" />
-        <Text variant="label" color="critical" level={2}>
-          Act now
+        <Badge tone="strong" icon="zap" label="Act now" />
+        <Text variant="label" level={2}>
+          {plural(cves.length, 'zero-day')} on your assets
         </Text>
-        <Text variant="small">{plural(cves.length, 'zero-day')} on your assets</Text>
       </View>
       <ScrollView
         horizontal
@@ -26,7 +29,9 @@ export function ActNow({ cves }: { cves: Cve[] }): ReactNode {
           <Touchable
             key={cve.id}
             href={`/cve/${cve.id}`}
-            style={tw('w-64 grow justify-center rounded-lg bg-surface px-3 py-1.5')}
+            style={tw(
+              'w-64 grow justify-center rounded-lg border border-ink bg-surface px-3 py-1.5',
+            )}
           >
             <Text variant="label" numberOfLines={1}>
               {cve.title}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { formatCount } from './format';
 import { Icon, type IconName } from './icon';
@@ -10,6 +10,9 @@ import { Touchable } from './touchable';
 export function toggleState(on: boolean | undefined): object {
   return { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: on };
 }
+
+/** Scrolls the row to a chip that starts out selected, as one does after a reload. */
+const Reveal = createContext<((x: number) => void) | null>(null);
 
 type Props = {
   label: string;
@@ -25,6 +28,7 @@ type Props = {
 export function Chip(props: Props): ReactNode {
   const { label, count, selected, icon, removable, disabled, onPress } = props;
   const { tw } = useTheme();
+  const reveal = useContext(Reveal);
   const on = selected || removable;
   const color = on ? 'link' : 'muted';
   return (
@@ -32,6 +36,7 @@ export function Chip(props: Props): ReactNode {
       {...(removable ? { 'aria-label': `Remove filter: ${label}` } : toggleState(selected))}
       disabled={disabled}
       onPress={onPress}
+      onLayout={({ nativeEvent }) => selected && reveal?.(nativeEvent.layout.x)}
       style={tw('min-w-11 max-w-full justify-center rounded-lg')}
       dims
     >
@@ -56,12 +61,17 @@ export function Chip(props: Props): ReactNode {
   );
 }
 
+const REVEAL_AT = 120;
+
 type RowProps = { label: string; wrap?: boolean; children: ReactNode };
 
 /** Chips in one line that scrolls sideways on a phone; with `wrap`, in lines with no side padding. */
 export function ChipRow({ label, wrap, children }: RowProps): ReactNode {
   const { tw } = useTheme();
   const wide = useWide();
+  const scroller = useRef<ScrollView>(null);
+  const reveal = (x: number) =>
+    scroller.current?.scrollTo({ x: Math.max(0, x - REVEAL_AT), animated: false });
   const chips = (
     <View
       role="group"
@@ -74,12 +84,13 @@ export function ChipRow({ label, wrap, children }: RowProps): ReactNode {
   if (wrap || wide) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={tw('shrink-0 grow-0')}
     >
-      {chips}
+      <Reveal value={reveal}>{chips}</Reveal>
     </ScrollView>
   );
 }
