@@ -77,84 +77,81 @@ function expectedFeed() {
 
 const expected = expectedFeed();
 
-describe.each(['Pacific/Kiritimati', 'America/Los_Angeles'])(
-  'NVD, KEV and EPSS under TZ=%s',
-  (zone) => {
-    let server: TestServer;
-    let org: Awaited<ReturnType<TestServer['createOrg']>>;
-    const ids = async (query: string) =>
-      (await org.owner.all(`${org.path}/cves?${query}`)).map(({ id }) => id).sort();
+const ZONES = ['Pacific/Kiritimati', 'America/Los_Angeles'];
 
-    beforeAll(async () => {
-      vi.stubEnv('TZ', zone);
-      expect(new Date().getTimezoneOffset()).not.toBe(0);
-      server = await startServer({
-        at: new Date('2026-08-16T12:00:00Z'),
-        standIn: { corpus: corpusPath() },
-      });
-      server.standIn.inject({ match: /cvelistV5/, status: 503 });
-      await pollNow(server.ctx, ['nvd', 'kev', 'epss']).then(server.settle);
-      org = await server.createOrg('admin@acme-test.dev');
-    });
-    afterAll(async () => {
-      await server.close();
-      vi.unstubAllEnvs();
-    });
+describe.each(ZONES)('NVD, KEV and EPSS under TZ=%s', (zone) => {
+  let server: TestServer;
+  let org: Awaited<ReturnType<TestServer['createOrg']>>;
+  const ids = async (query: string) =>
+    (await org.owner.all(`${org.path}/cves?${query}`)).map(({ id }) => id).sort();
 
-    test('every record is stored, and none announced', async () => {
-      const { rows } = await server.ctx.db.engine.pool.query(`
+  beforeAll(async () => {
+    vi.stubEnv('TZ', zone);
+    expect(new Date().getTimezoneOffset()).not.toBe(0);
+    server = await startServer({
+      at: new Date('2026-08-16T12:00:00Z'),
+      standIn: { corpus: corpusPath() },
+    });
+    server.standIn.inject({ match: /cvelistV5/, status: 503 });
+    await pollNow(server.ctx, ['nvd', 'kev', 'epss']).then(server.settle);
+    org = await server.createOrg('admin@acme-test.dev');
+  });
+  afterAll(async () => {
+    await server.close();
+    vi.unstubAllEnvs();
+  });
+
+  test('every record is stored, and none announced', async () => {
+    const { rows } = await server.ctx.db.engine.pool.query(`
       select (select count(*) from cve_claims where source = 'nvd') as nvd,
         (select count(*) from epss_scores) as epss, (select count(*) from cve_announcements) as announced`);
-      expect(rows).toEqual([{ nvd: 26_949, epss: 360_142, announced: 0 }]);
-      expect(await failedSources(server.ctx)).toEqual([]);
-    });
+    expect(rows).toEqual([{ nvd: 26_949, epss: 360_142, announced: 0 }]);
+    expect(await failedSources(server.ctx)).toEqual([]);
+  });
 
-    test('every served score, date and flag is right, in order, and no Rejected CVE is listed', async () => {
-      const served = await org.owner.all(`${org.path}/cves`);
-      expect(
-        served.filter(({ score }, index) => score > (served[index - 1]?.score ?? 100)),
-      ).toEqual([]);
-      expect(served.filter(({ title }) => title.length < 5)).toEqual([]);
-      const byId = new Map(served.map((cve) => [cve.id, cve]));
-      expect(served).toHaveLength(expected.length);
-      const wrong = expected.filter((cve) =>
-        Object.entries(cve).some(([key, value]) => byId.get(cve.id)?.[key] !== value),
-      );
-      expect(wrong.slice(0, 5).map(({ id }) => byId.get(id))).toMatchObject(wrong.slice(0, 5));
-    });
-
-    test('each group holds its CVEs and counts them', async () => {
-      const { counts } = await org.owner.get(`${org.path}/feed`);
-      const rules = {
-        kev: (cve) => cve.kev,
-        critical: (cve) => cve.cvss >= 9,
-        high_epss: (cve) => cve.epss >= 0.1,
-        zero_day: (cve) => cve.isZeroDay,
-      };
-      for (const [group, holds] of Object.entries(rules)) {
-        const members = expected.filter(holds).map(({ id }) => id);
-        expect([await ids(`group=${group}`), counts[group]]).toEqual([members, members.length]);
-      }
-    });
-
-    test('CVE-2025-43300 is a zero-day, and Log4Shell is found by its product', async () => {
-      const { zeroDayEvidence } = await org.owner.get(`${org.path}/cves/CVE-2025-43300`);
-      expect(zeroDayEvidence).toMatchObject([
-        { source: 'kev', sentence: 'Added to KEV on the day that it was published.' },
-      ]);
-      expect(await ids('q=apache+log4j')).toContain('CVE-2021-44228');
-    });
-
-    test.runIf(zone.startsWith('America'))(
-      'the other sources join in, and every KEV CVE opens',
-      async () => {
-        server.standIn.clearFaults();
-        await server.runDue('poll');
-        const { items } = await org.owner.get('/sources');
-        expect(items.filter(({ error, rejectedRecords }) => error || rejectedRecords)).toEqual([]);
-        for (const id of await ids('group=kev'))
-          expect((await org.owner.get(`${org.path}/cves/${id}`)).kevEntry).not.toBeNull();
-      },
+  test('every served score, date and flag is right, in order, and no Rejected CVE is listed', async () => {
+    const served = await org.owner.all(`${org.path}/cves`);
+    expect(served.filter(({ score }, index) => score > (served[index - 1]?.score ?? 100))).toEqual(
+      [],
     );
-  },
-);
+    expect(served.filter(({ title }) => title.length < 5)).toEqual([]);
+    const byId = new Map(served.map((cve) => [cve.id, cve]));
+    expect(served).toHaveLength(expected.length);
+    const wrong = expected.filter((cve) =>
+      Object.entries(cve).some(([key, value]) => byId.get(cve.id)?.[key] !== value),
+    );
+    expect(wrong.slice(0, 5).map(({ id }) => byId.get(id))).toMatchObject(wrong.slice(0, 5));
+  });
+
+  test('each group holds its CVEs and counts them', async () => {
+    const { counts } = await org.owner.get(`${org.path}/feed`);
+    const rules = {
+      kev: (cve) => cve.kev,
+      critical: (cve) => cve.cvss >= 9,
+      high_epss: (cve) => cve.epss >= 0.1,
+      zero_day: (cve) => cve.isZeroDay,
+    };
+    for (const [group, holds] of Object.entries(rules)) {
+      const members = expected.filter(holds).map(({ id }) => id);
+      expect([await ids(`group=${group}`), counts[group]]).toEqual([members, members.length]);
+    }
+  });
+
+  test('CVE-2025-43300 is a zero-day, and Log4Shell is found by its product', async () => {
+    const { zeroDayEvidence } = await org.owner.get(`${org.path}/cves/CVE-2025-43300`);
+    expect(zeroDayEvidence).toMatchObject([
+      { source: 'kev', sentence: 'Added to KEV on the day that it was published.' },
+    ]);
+    expect(await ids('q=apache+log4j')).toContain('CVE-2021-44228');
+  });
+
+  if (zone !== ZONES.at(-1)) return;
+  test('the other sources join in, and every KEV CVE opens', async () => {
+    server.standIn.clearFaults();
+    await server.runDue('poll');
+    const { items } = await org.owner.get('/sources');
+    expect(items.filter(({ error, rejectedRecords }) => error || rejectedRecords)).toEqual([]);
+    for (const id of await ids('group=kev'))
+      expect((await org.owner.get(`${org.path}/cves/${id}`)).kevEntry).not.toBeNull();
+  });
+});

@@ -29,7 +29,7 @@ create table epss_scores (
   percentile double precision not null
 ) with (fillfactor = 50);
 
--- What lists and rules need of a CVE, kept narrow because EPSS rewrites it daily.
+-- What lists and rules need of a CVE, kept narrow and half empty because EPSS rewrites it too.
 create table cves (
   id text collate "C" primary key,
   cvss double precision,
@@ -46,7 +46,7 @@ create table cves (
   noticed_at timestamptz not null default 'epoch',
   revision bigint not null,
   live_revision bigint not null default 0
-) with (fillfactor = 85);
+) with (fillfactor = 50);
 create index cves_all on cves (score desc, activity_at desc, id) where groups & 1 <> 0;
 create index cves_kev on cves (score desc, activity_at desc, id) where groups & 2 <> 0;
 create index cves_critical on cves (score desc, activity_at desc, id) where groups & 4 <> 0;

@@ -7,7 +7,8 @@ import { readCursor, toPage } from '../../db/cursor';
 import type { OrgTx, PublicDb } from '../../db/database';
 import { orgCards } from './cards';
 import { inGroup } from './group-bits';
-import { rank, rankKey, type RankKey } from './ranking';
+import { rankKey, type RankKey } from './rank-queries';
+import { rank } from './ranking';
 
 /** The start of the last `days` of activity; null for all time, and when they hold no CVE. */
 export async function windowStart(

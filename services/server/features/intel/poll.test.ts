@@ -2,7 +2,6 @@ import { gzipSync } from 'node:zlib';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { DAY, MINUTE, shift } from '@/lib/domain/time';
 import { SOURCE_IDS, type SourceId } from '@/lib/domain/vocabulary';
-import { until } from '@/tests/support/process';
 import { startServer, type TestServer } from '@/tests/support/server';
 import { duePolls, failedSources, pollNow } from './poll';
 
@@ -53,11 +52,6 @@ beforeAll(async () => {
 });
 afterEach(() => server.standIn.clearFaults());
 afterAll(() => server.close());
-
-test('before the first poll every source is pending, with KEV, EPSS and NVD first in line', async () => {
-  expect(await summary()).toMatchObject({ loading: { done: 0 }, updatedAt: null, warnings: [] });
-  expect((await duePolls(server.ctx)).slice(0, 3)).toEqual(['kev', 'epss', 'nvd']);
-});
 
 test('with no network the feed is empty and says why, and each source is tried again in a minute', async () => {
   server.standIn.inject({ match: /./, network: 'drop' });
@@ -173,7 +167,7 @@ test('a CVE that KEV drops loses its flag and 20 points, and gets them back with
   expect(await announced(id)).toEqual(['kev_added']);
 });
 
-test('a catalog that has lost most of its rows removes nothing', async () => {
+test('a catalog that has lost most of its rows removes nothing, until that has lasted a day', async () => {
   const [catalog, before] = [await kevCatalog(), await feed('group=kev')];
   const body = JSON.stringify({
     ...catalog,
@@ -187,6 +181,12 @@ test('a catalog that has lost most of its rows removes nothing', async () => {
     error: expect.stringContaining('none was removed'),
   });
   expect(await feed('group=kev')).toEqual(before);
+
+  await query(`update source_states set failures = 100 where id = 'kev'`);
+  await poll('kev');
+  expect(await feed('group=kev')).toHaveLength(2);
+  server.standIn.clearFaults();
+  await poll('kev');
 });
 
 test('a stored CVE that becomes Rejected leaves the feed and the counts, and keeps its history', async () => {
@@ -293,12 +293,4 @@ test('a source whose requests succeed but whose newest record is weeks old is st
     { status: 'ok' },
   ]);
   expect((await summary()).warnings.map(({ id }) => id)).toEqual(['nvd', 'kev', 'epss']);
-});
-
-test('a source that never answers delays no other', async () => {
-  server.standIn.inject({ match: /nvd\.nist\.gov/, network: 'hang' });
-  server.standIn.world.publish({ id: 'CVE-2099-0108', kevAddedAt: ago(0) });
-  await pollNow(server.ctx);
-  await until('the addition', async () => (await cve('CVE-2099-0108')).kev);
-  expect(await duePolls(server.ctx)).toContain('nvd');
 });

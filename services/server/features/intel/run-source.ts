@@ -8,7 +8,7 @@ import { UpstreamError } from '../../net/upstream-error';
 import type { Source, SourceIo, SourcePage } from '../../sources/source';
 import { wakeFollowers } from './follow-up';
 import { savePlace, saveOutcome, type SourceState } from './source-states';
-import { storeRecords } from './store-page';
+import { storeRecords, type StoreOptions } from './store-page';
 import { Listing } from './withdraw';
 
 const PRINT_EVERY = 15 * SECOND;
@@ -49,7 +49,7 @@ class Run {
     /** When this server first polled any source. */
     private readonly watchingSince: string,
   ) {
-    this.listing = new Listing(source.id);
+    this.listing = new Listing(state);
   }
 
   /** All of a first read is history, except what has happened since the server began to watch. */
@@ -65,7 +65,7 @@ class Run {
     this.listing.add(claims, page.rejected ?? []);
     this.records += claims.length + epss.length;
     const options = { isHistoric: this.isHistoric, signal };
-    const withPlace: Parameters<typeof storeRecords>[3] = {
+    const withPlace: StoreOptions = {
       ...options,
       andThen: ({ db, now }) => savePlace(db, source, page, now),
     };

@@ -1,12 +1,14 @@
 import type { Claim } from '@/lib/domain/claim';
-import type { SourceId } from '@/lib/domain/vocabulary';
 import type { PublicDb } from '../../db/database';
 import type { Rejected } from '../../net/io';
 import { UpstreamError } from '../../net/upstream-error';
 import { readClaimRows } from './claims';
+import type { SourceState } from './source-states';
 
 /** One read may withdraw this many claims, or this share of the source's if that is more. */
 const CEILING = { claims: 10, share: 0.1 };
+/** About a day of polls, after which a larger loss is taken as meant. */
+const READS_TO_BELIEVE = 100;
 /** Only catalogs are listed whole. A longer read is not remembered, and withdraws nothing. */
 const LONGEST_LISTING = 100_000;
 
@@ -16,7 +18,7 @@ export class Listing {
   /** Records that could not be read may be ones that are held. */
   private readonly unreadable = new Set<string>();
 
-  constructor(private readonly source: SourceId) {}
+  constructor(private readonly state: SourceState) {}
 
   add(claims: Claim[], rejected: Rejected[]): void {
     if (!this.keys) return;
@@ -27,7 +29,8 @@ export class Listing {
 
   /** The held claims that were not listed, marked as withdrawn. Refuses to drop too many at once. */
   async dropped(db: PublicDb): Promise<Claim[]> {
-    const { keys, unreadable, source } = this;
+    const { keys, unreadable, state } = this;
+    const source = state.id;
     if (!keys?.size) return [];
     const held = await db
       .selectFrom('cve_claims')
@@ -39,11 +42,10 @@ export class Listing {
       ({ cve_id, ref }) =>
         !keys.has(`${cve_id} ${ref}`) && !unreadable.has(cve_id) && !unreadable.has(ref),
     );
-    if (gone.length > Math.max(CEILING.claims, CEILING.share * held.length)) {
-      throw new UpstreamError(
-        'bad-response',
-        `It no longer lists ${gone.length} of its ${held.length} records, which looks like a fault, so none was removed`,
-      );
+    const refusal = `It no longer lists ${gone.length} of its ${held.length} records, which looks like a fault, so none was removed`;
+    const hasLasted = state.error === refusal && state.failures >= READS_TO_BELIEVE;
+    if (gone.length > Math.max(CEILING.claims, CEILING.share * held.length) && !hasLasted) {
+      throw new UpstreamError('bad-response', refusal);
     }
     const rows = await readClaimRows(
       db,

@@ -19,6 +19,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+test('before the first poll every source is pending, with KEV, EPSS and NVD first in line', async () => {
+  expect(await summary()).toMatchObject({ loading: { done: 0 }, updatedAt: null, warnings: [] });
+  expect((await duePolls(server.ctx)).slice(0, 3)).toEqual(['kev', 'epss', 'nvd']);
+});
+
 test('a first load shows its progress, and after a shutdown goes on from where it was', async () => {
   const year = server.clock.now().getUTCFullYear();
   server.standIn.inject({ match: new RegExp(`nvdcve-2.0-${year - 2}`), network: 'hang' });
@@ -59,4 +64,15 @@ test('when the connection drops on page 3, the next run resumes there and only t
   expect(asked(/startIndex=(\d+)/)[0]).toBe('4000');
   expect((await nvd()).status).toBe('ok');
   expect((await summary()).counts.all).toBe(all + 4100);
+});
+
+test('a source that never answers delays no other', async () => {
+  server.standIn.inject({ match: /nvd\.nist\.gov/, network: 'hang' });
+  server.standIn.world.publish({ id: 'CVE-2099-0108', kevAddedAt: server.clock.now() });
+  await pollNow(server.ctx, ['nvd', 'kev']);
+  await until(
+    'the addition',
+    async () => (await org.owner.get(`${org.path}/cves/CVE-2099-0108`)).kev,
+  );
+  expect(await duePolls(server.ctx)).toContain('nvd');
 });
