@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { MINUTE, shift } from '@/lib/domain/time';
 import { pollNow } from '@/services/server/features/intel/poll';
 import { STORY_PRODUCTS } from '@/services/stand-in/world';
+import { last30Days, pdfPages } from '../support/documents';
 import { addMember } from '../support/members';
 import type { TestServer } from '../support/server';
 import type { Call } from './area';
@@ -22,6 +23,7 @@ const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const idsIn = (value: unknown): string[] => JSON.stringify(value ?? null).match(UUID) ?? [];
 const textOf = ({ body }) =>
   Buffer.isBuffer(body) ? body.toString('latin1') : JSON.stringify(body);
+const isPdf = (body) => Buffer.isBuffer(body) && body.toString('latin1', 0, 4) === '%PDF';
 const READS = ORG_ROWS.filter(([route]) => route.startsWith('GET '));
 
 /** What a new zero-day left in A and B, from the first of the two runs. */
@@ -53,7 +55,7 @@ describe.each(['both walls', 'the policies switched off'])('with %s', (walls) =>
     for (const [route, call] of requests) {
       const { status, body } = await send(b.owner, route, b, call);
       expect(status, route).toBe(200);
-      replies[`${route} ${JSON.stringify(call)}`] = body;
+      replies[`${route} ${JSON.stringify(call)}`] = isPdf(body) ? await pdfPages(body) : body;
     }
     server.ctx.now = now;
     return { replies, observed: await observe(server, b, instant) };
@@ -62,7 +64,8 @@ describe.each(['both walls', 'the policies switched off'])('with %s', (walls) =>
   test("B's replies and rows are the same after A and a twin of B fill with data", async () => {
     const countsAlone = await counts(b);
     const reads: [string, Call][] = [];
-    const exports: [string, Call][] = [];
+    const report = { body: last30Days(server.clock.now()) };
+    const exports: [string, Call][] = [['POST /orgs/:id/reports', report]];
     for (const [route, row] of READS)
       for (const call of await callsOf(row, b, server))
         (row.audited ? exports : reads).push([route, call]);
@@ -145,6 +148,25 @@ describe.each(['both walls', 'the policies switched off'])('with %s', (walls) =>
       expect(await rowsOf(server, a)).toEqual(rowsOfA);
     },
   );
+
+  test("a colleague's chat is as hidden as another organization's", async () => {
+    const { admin } = b.members;
+    const { chatId } = b.ids;
+    const chat = `${b.path}/ai/chats/${chatId}`;
+    const replies = [
+      await admin.call('GET', chat),
+      await admin.call('GET', `${chat}/sent/1`),
+      await admin.call('DELETE', chat),
+      await admin.call('POST', `${b.path}/ai/chat`, {
+        contextType: 'none',
+        chatId,
+        message: 'Go on',
+      }),
+    ];
+    expect(replies.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
+    expect(await admin.all(`${b.path}/ai/chats`)).toEqual([]);
+    expect((await b.owner.call('GET', chat)).status).toBe(200);
+  });
 
   test('deleting B leaves no row of it in any table, and every row of A', async () => {
     const rowsOfA = await rowsOf(server, await fillA());
