@@ -21,6 +21,7 @@ const CVES_AT_FIRST = 3;
 
 export function Remedy({ finding: { kind, details, tool } }: Props): ReactNode {
   const { vendor } = TOOL_LABELS[tool];
+  const { tw } = useTheme();
   const detection = kind === 'detection';
   return (
     <Section padded title={detection ? 'Detection' : 'What to do'}>
@@ -29,9 +30,13 @@ export function Remedy({ finding: { kind, details, tool } }: Props): ReactNode {
       {detection && <Fact label="Outcome">{details.outcome ?? 'Not reported'}</Fact>}
       <Fact label="Product">{details.product}</Fact>
       {!detection && <Fact label="Fix">{details.fix ?? `${vendor} names no fix`}</Fact>}
-      {details.fixUrl ? <ExternalLink url={details.fixUrl} label="Read the advisory" /> : null}
-      {details.consoleUrl ? (
-        <ExternalLink url={details.consoleUrl} label={`Open in ${vendor}`} />
+      {details.fixUrl || details.consoleUrl ? (
+        <View style={tw('-my-2')}>
+          {details.fixUrl ? <ExternalLink url={details.fixUrl} label="Read the advisory" /> : null}
+          {details.consoleUrl ? (
+            <ExternalLink url={details.consoleUrl} label={`Open in ${vendor}`} />
+          ) : null}
+        </View>
       ) : null}
     </Section>
   );

@@ -10,14 +10,15 @@ type Module = ToolStatus['modules'][number];
 const sentence = (text: string | null): string => (text ? `${text.replace(/\.$/, '')}. ` : '');
 
 /** A tool can lack its inventory of software or sensors, and still give every finding. */
-const givesFindings = ({ id }: Module): boolean => id !== 'software' && id !== 'sensor_builds';
+const givesFindings = ({ provides }: Module): boolean =>
+  provides !== 'software' && provides !== 'sensorBuilds';
 
 const isUnread = ({ status }: Module): boolean => status === 'unavailable' || status === 'failing';
 
 /** Only when this is empty, and no sync is under way, does an empty list mean that there are none. */
 export function gapsOf(status: ToolStatus): Gap[] {
   const { vendor } = TOOL_LABELS[status.tool];
-  const { lastSyncAt, lastError, progress } = status;
+  const { lastSyncAt, lastError } = status;
   const age = lastSyncAt
     ? `Findings are stale: last synced ${formatWhen(lastSyncAt)}.`
     : 'No sync has finished, so findings are missing.';
@@ -37,8 +38,10 @@ export function gapsOf(status: ToolStatus): Gap[] {
   });
 
   if (!lastSyncAt) gaps.push(gap('The first sync has not finished', 'This list is not complete.'));
-  else if (status.stale && !progress && !status.modules.some(isUnread))
-    gaps.push(gap('This may be out of date', age));
+  else if (status.stale && gaps.length === 0)
+    gaps.push(
+      gap('Some of this may be out of date', `Not everything in ${vendor} has been read lately.`),
+    );
 
   const rejected = modules.reduce((sum, module) => sum + module.rejected, 0);
   if (rejected > 0) {

@@ -76,7 +76,7 @@ export function FilterBar({ listing, aside }: { listing: Listing; aside?: ReactN
         <View style={tw('flex-1')}>
           <SearchField
             label="Search findings"
-            placeholder="Asset, title or CVE"
+            placeholder={filtering.subject.assetId ? 'Title or CVE' : 'Asset, title or CVE'}
             value={filtering.filter.q}
             onChange={(q) => filtering.change({ q })}
           />

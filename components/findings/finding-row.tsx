@@ -49,6 +49,10 @@ type LayoutProps = {
 
 function Layout({ rated, href, title, icon, where, aside, children }: LayoutProps): ReactNode {
   const { tw } = useTheme();
+  // Some tools begin the title with it.
+  const cveId = [title, where].some((text) => text.startsWith(`${rated.cveId} `))
+    ? null
+    : rated.cveId;
   return (
     <Touchable href={href} style={{ ...tw('flex-row gap-3 px-4 py-2.5'), outlineOffset: -2 }}>
       <View>
@@ -71,7 +75,7 @@ function Layout({ rated, href, title, icon, where, aside, children }: LayoutProp
         </View>
         <View style={tw('flex-row flex-wrap items-center gap-x-1.5 gap-y-1')}>
           <Text variant="small" color="muted">
-            {[rated.cveId, LABELS[rated.severity]].filter(Boolean).join(' · ')}
+            {[cveId, LABELS[rated.severity]].filter(Boolean).join(' · ')}
           </Text>
           <Marks rated={rated} />
           {children}

@@ -27,7 +27,7 @@ function SyncLine({ status }: { status: ToolStatus }): ReactNode {
       <Text variant="small" color="muted" style={tw('flex-1')}>
         {`${TOOL_LABELS[status.tool].vendor} · ${synced}`}
       </Text>
-      {admin && <SyncNowButton variant="plain" style={tw('-mr-2 max-w-3/5 px-2')} />}
+      {admin && <SyncNowButton style={tw('-mr-2 max-w-3/5 px-2')} />}
     </View>
   );
 }
@@ -46,7 +46,7 @@ export function FindingsScreen(): ReactNode {
   const isConnected = connected.includes(tool);
   const grouped = params.by === 'cve';
 
-  const listing = useListing({ tool }, isConnected);
+  const listing = useListing({ tool }, { enabled: isConnected });
   const { query } = listing.filtering;
   const findings = useFindings(query, isConnected && !grouped);
   const groups = useFindingGroups(query, isConnected && grouped);

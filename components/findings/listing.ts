@@ -23,14 +23,24 @@ export type Listing = {
   refresh: () => Promise<unknown>;
 };
 
-export function useListing(subject: Subject, enabled = true): Listing {
+type Options = {
+  enabled?: boolean;
+  /** The tool works, but cannot see this subject. */
+  isBlind?: boolean;
+};
+
+export function useListing(
+  subject: Subject,
+  { enabled = true, isBlind = false }: Options = {},
+): Listing {
   const filtering = useFiltering(subject);
   const tools = useToolStatuses();
   const { data, isPlaceholderData, refetch } = useFindingCounts(filtering.query, enabled);
   const { filter } = filtering;
 
   const status = tools.data?.items.find(({ tool }) => tool === subject.tool);
-  const isComplete = Boolean(status && !tools.error && !status.progress && !gapsOf(status).length);
+  const isComplete =
+    !isBlind && !tools.error && status?.progress === null && gapsOf(status).length === 0;
   const [countedTool, setCountedTool] = useState(subject.tool);
   if (!isPlaceholderData && countedTool !== subject.tool) setCountedTool(subject.tool);
   const isDoubtful = isPlaceholderData

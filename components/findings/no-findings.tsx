@@ -16,7 +16,7 @@ export function NoFindings({ listing }: { listing: Listing }): ReactNode {
       <EmptyState
         icon={status?.progress ? 'hourglass' : 'question'}
         title={status?.progress ? 'Still syncing' : 'Not fully checked'}
-        text={`${vendor} may hold findings that have not been read. An empty list here is not an all clear.`}
+        text="There may be findings that have not been read, so an empty list is not an all clear."
       >
         {isFiltered && <Button label="Show all findings" onPress={filtering.clear} />}
       </EmptyState>
@@ -35,7 +35,7 @@ export function NoFindings({ listing }: { listing: Listing }): ReactNode {
   return (
     <EmptyState
       icon="inbox"
-      title="No unresolved findings"
+      title={filtering.subject.group ? 'Nothing is left in this group' : 'No unresolved findings'}
       text={`${vendor} was last synced ${formatWhen(status.lastSyncAt)}. ${limit}`.trim()}
     >
       <Button label="Show resolved" onPress={() => filtering.change({ status: ['resolved'] })} />

@@ -12,7 +12,7 @@ type Props = { filtering: Filtering; counts: FindingCounts | undefined };
 export function TierCounts({ filtering, counts }: Props): ReactNode {
   const { tw } = useTheme();
   return (
-    <View role="group" aria-label="Tiers" style={tw('flex-row flex-wrap gap-2')}>
+    <View role="group" aria-label="Tiers" style={tw('flex-row flex-wrap gap-1.5')}>
       {TIERS.map((tier) => {
         const on = filtering.filter.tier.includes(tier);
         const count = counts && `${formatCount(counts.tiers[tier])}${counts.exact ? '' : '+'}`;
@@ -23,7 +23,7 @@ export function TierCounts({ filtering, counts }: Props): ReactNode {
             aria-label={`${tier}: ${count ?? 'not counted'}`}
             onPress={() => filtering.toggle('tier', tier)}
             style={tw(
-              'min-w-16 grow flex-row items-center justify-center gap-1.5 rounded-lg border px-1.5',
+              'min-w-1/5 grow justify-center rounded-lg border px-2 py-0.5',
               on ? 'border-link bg-accent-soft' : 'border-line',
             )}
           >

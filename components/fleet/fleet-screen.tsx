@@ -79,7 +79,7 @@ function Counts({ fleet }: { fleet: Fleet }): ReactNode {
 
 function NoHosts({ fleet, status }: { fleet: Fleet; status: ToolStatus | undefined }): ReactNode {
   if (status?.status === 'unconfigured') return <NotConnected tool="endpoint" />;
-  const denied = status?.modules.find(({ id }) => id === 'hosts')?.error;
+  const denied = status?.modules.find(({ provides }) => provides === 'assets')?.error;
   const text = fleet.takenAt
     ? 'Check that the API client belongs to the account that has your sensors.'
     : 'They appear once CrowdStrike Falcon has synced.';

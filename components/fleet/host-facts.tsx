@@ -22,10 +22,14 @@ export function HostBadges({ host }: { host: Host }): ReactNode {
   );
 }
 
-/** Windows Server 2022 · Server; Linux · Ubuntu 24.04 */
+/** Says nothing twice: "Windows Server 2022", but "Linux · Ubuntu 24.04 · Server". */
 export function describeSystem({ platform, osVersion, role }: Host): string {
   const named = platform && osVersion?.toLowerCase().startsWith(platform.toLowerCase());
-  return [!named && platform, osVersion, role].filter(Boolean).join(' · ') || 'Unknown platform';
+  return (
+    [!named && platform, osVersion, role && !osVersion?.includes(role) && role]
+      .filter(Boolean)
+      .join(' · ') || 'Unknown platform'
+  );
 }
 
 export function HostFacts({ host }: { host: Host }): ReactNode {

@@ -8,7 +8,7 @@ const OPTIONS = HEADLINE.map((value) => ({ value, label: STATES[value].short }))
 
 export function Trend({ trend }: Pick<Fleet, 'trend'>): ReactNode {
   const [state, setState] = useState<(typeof HEADLINE)[number]>('online');
-  const { count, color } = STATES[state];
+  const { count } = STATES[state];
   return (
     <Section padded title="Last 30 days">
       {trend.length < 2 ? (
@@ -19,7 +19,7 @@ export function Trend({ trend }: Pick<Fleet, 'trend'>): ReactNode {
           <BarChart
             label={`${HOST_STATE_LABELS[state]} hosts by day`}
             height={80}
-            bars={trend.map((day) => ({ label: formatDate(day.day), value: day[count], color }))}
+            bars={trend.map((day) => ({ label: formatDate(day.day), value: day[count] }))}
           />
         </>
       )}

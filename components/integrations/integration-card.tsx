@@ -72,16 +72,16 @@ export function IntegrationCard(props: { card: Integration; wanted: boolean }): 
 
   return (
     <Card role="group" aria-label={vendor} style={tw(failing && 'border-danger')}>
-      <View style={tw('flex-row items-start gap-3')}>
-        <View style={tw('flex-1')}>
+      <View>
+        <View style={tw('flex-row flex-wrap items-center justify-between gap-x-3')}>
           <Text variant="heading" level={2}>
             {vendor}
           </Text>
-          <Text variant="small" color="muted">{`${segment}: ${GIVES[tool]}`}</Text>
+          <View role="status">
+            <Badge {...STATUSES[status]} />
+          </View>
         </View>
-        <View role="status">
-          <Badge {...STATUSES[status]} />
-        </View>
+        <Text variant="small" color="muted">{`${segment}: ${GIVES[tool]}`}</Text>
       </View>
       {failing && <Banner tone="danger" text={lastError ?? 'The last sync failed.'} />}
       {status === 'disabled' && <Banner text="It does not sync. Its findings are marked stale." />}

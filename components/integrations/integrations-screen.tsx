@@ -17,7 +17,7 @@ export function IntegrationsScreen(): ReactNode {
     <Screen
       title="Integrations"
       query={query}
-      actions={query.data && <SyncNowButton variant="plain" style={tw('max-w-3/5')} />}
+      actions={query.data && <SyncNowButton style={tw('max-w-3/5')} />}
     >
       <QueryView query={query}>
         {({ items }) => (
