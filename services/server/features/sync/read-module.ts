@@ -3,10 +3,10 @@ import type { Module, ReadRequest, SensorBuild } from '../../connectors/connecto
 import type { OrgTx } from '../../db/database';
 import { toJson } from '../../db/json';
 import { vacuumChanged } from '../../db/vacuum';
+import { readAhead } from '../../net/read-ahead';
 import { insertRows } from '../findings/sql';
 import { updateModule } from '../integrations/modules';
 import { batchesOf, recordId, type Batch, type Owner } from './batch';
-import { readAhead } from './chunks';
 import type { Run } from './run-context';
 import { keyOf, Seen } from './seen';
 import { storeAssets } from './store-assets';
