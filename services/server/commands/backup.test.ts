@@ -9,11 +9,13 @@ import { syncOrg } from '@/tests/support/integrations';
 import { startServer } from '@/tests/support/server';
 import { readConfig } from '../config';
 import { writeBackup } from '../db/backup/write';
+import { checkSecretKey } from '../features/auth/key-check';
 import { backup, restore } from './backup';
 
 let source, tenants, folder, file;
 beforeAll(async () => {
   source = await startWithCves();
+  await checkSecretKey(source.ctx);
   tenants = [];
   for (const [account, marker] of ['tenant-a', 'tenant-b'].entries()) {
     tenants.push(await fill(source, await createTenant(source, marker, account)));
