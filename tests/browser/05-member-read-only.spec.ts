@@ -31,7 +31,7 @@ test('check 5: a Member has no Integrations entry, and a direct write is refused
   });
   expect(write.status).toBe(403);
 
-  for (const address of ['members', 'audit']) {
+  for (const address of ['integrations', 'members', 'branding', 'audit']) {
     await page.goto(`${server.url}/settings/${address}`);
     await expect(page.getByRole('heading', { name: 'Admins only' })).toBeVisible();
   }
