@@ -13,7 +13,7 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-export const receivedInvitation = invitation.extend({ orgName: z.string() });
+const receivedInvitation = invitation.extend({ orgName: z.string() });
 export type ReceivedInvitation = z.infer<typeof receivedInvitation>;
 
 export const account = z.object({

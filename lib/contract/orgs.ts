@@ -169,7 +169,7 @@ export const AUDIT_ACTIONS = [
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
-export const auditEvent = z.object({
+const auditEvent = z.object({
   id,
   at: instant,
   actorEmail: z.string(),

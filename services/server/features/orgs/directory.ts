@@ -30,7 +30,7 @@ export async function activeOrgIds(ctx: Context): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-export type OrgProfile = { name: string; accent: string; timeZone: string; createdAt: Date };
+type OrgProfile = { name: string; accent: string; timeZone: string; createdAt: Date };
 
 export function orgProfile(tx: OrgTx): Promise<OrgProfile> {
   return identityOf(tx)
@@ -48,7 +48,7 @@ export async function setLogoVersion(tx: OrgTx, version: string | null): Promise
     .execute();
 }
 
-export type Colleague = { userId: string; email: string; role: Role; joinedAt: Date };
+type Colleague = { userId: string; email: string; role: Role; joinedAt: Date };
 
 export function membersOf(tx: OrgTx): Promise<Colleague[]> {
   return identityOf(tx)
