@@ -84,7 +84,6 @@ export const ALIASES: Aliases = {
     { vendors: ['foxit', 'foxitsoftware'], names: ['pdf reader', 'reader'] },
     { vendors: ['foxit', 'foxitsoftware'], names: ['pdf editor', 'phantompdf'] },
     { vendors: ['videolan'], names: ['vlc', 'vlc media player'] },
-    { vendors: ['vmware'], names: ['workstation', 'workstation player'] },
     { vendors: ['connectwise', 'screenconnect'], names: ['screenconnect', 'connectwise control'] },
     { vendors: ['iterm2', 'nachman'], names: ['iterm', 'iterm2'] },
     { vendors: ['haxx', 'curl'], names: ['curl', 'libcurl'] },

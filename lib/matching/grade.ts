@@ -13,11 +13,11 @@ export function gradeOf(
   now: Date,
 ): Grade | null {
   if (!verdict || verdict.level === 'outside') return null;
-  const { level, reason } = verdict;
-  if (level !== 'unverified') return { confidence: level, reason };
-  if (cve.currentZeroDay) return { confidence: level, reason: `${reason}: version unverified` };
+  const { level, reason, vague } = verdict;
   const age = now.getUTCFullYear() - Number(cve.id.split('-')[1]);
-  return age > OLD_AFTER_YEARS
-    ? null
+  if (vague && age > OLD_AFTER_YEARS && !cve.currentZeroDay) return null;
+  if (level !== 'unverified') return { confidence: level, reason };
+  return cve.currentZeroDay
+    ? { confidence: level, reason: `${reason}: version unverified` }
     : { confidence: 'possible', reason: `${reason}: check the version` };
 }

@@ -6,13 +6,7 @@ import { CONFIDENCES, TOOL_LABELS } from '@/lib/domain/vocabulary';
 import { readCursor, toPage } from '../../db/cursor';
 import type { OrgTx } from '../../db/database';
 import { notFound } from '../../errors';
-import {
-  confirmedAssets,
-  isSettled,
-  softwareCopies,
-  strongestEvidence,
-  STRENGTHS,
-} from './evidence';
+import { confirmedAssets, fixedAssets, isSettled, softwareCopies, STRENGTHS } from './evidence';
 
 /** `strength` is the index of its confidence; `reason` is null for a finding. */
 type Row = Omit<MatchedAsset, 'confidence' | 'reason'> & {
@@ -44,13 +38,41 @@ function described({ orgId }: OrgTx, cveId: string | RawBuilder<unknown>): RawBu
 }
 
 /** Fails unless a public source or one of the organization's own findings names the CVE. */
-export async function requireKnownCve(tx: OrgTx, cveId: string): Promise<void> {
-  const { rows } = await sql`
-    select from cves where id = ${cveId}
-    union all select from flaw_cves where org_id = ${tx.orgId} and cve_id = ${cveId} limit 1`.execute(
-    tx.db,
-  );
-  if (rows.length === 0) throw notFound('CVE');
+export async function requireKnownCve(tx: OrgTx, cveId: string): Promise<{ rejected: boolean }> {
+  const { rows } = await sql<{ rejected: boolean }>`
+    select rejected from cves where id = ${cveId}
+    union all (select false from flaw_cves where org_id = ${tx.orgId} and cve_id = ${cveId} limit 1)
+    order by 1 desc`.execute(tx.db);
+  if (!rows[0]) throw notFound('CVE');
+  return rows[0];
+}
+
+/** The assets whose best evidence has this strength, by name, after the asset `afterId`. */
+async function assetsOfStrength(
+  tx: OrgTx,
+  cveId: string,
+  { strength, afterId, limit }: { strength: number; afterId: string | null; limit: number },
+): Promise<Row[]> {
+  const { orgId } = tx;
+  const copies = (test: RawBuilder<unknown>) =>
+    sql`select asset_id from (${softwareCopies(tx, cveId, test)}) copies`;
+  const confirmed = confirmedAssets(tx, cveId);
+  const wanted = strength === 0 ? confirmed : copies(sql`strength = ${strength}`);
+  const stronger = sql`${confirmed} union all ${fixedAssets(tx, cveId)} union all ${copies(sql`strength < ${strength}`)}`;
+  // Read through an array, a list is always hashed, so the walk by name can stop at the page's end.
+  const isAmong = (list: RawBuilder<unknown>) => sql`(id in (select unnest(array(${list}))))`;
+  // A name can be longer than a cursor may be, so the cursor holds the asset's id.
+  const later = sql`(name, id) >
+    (coalesce((select name from assets where org_id = ${orgId} and id = ${afterId}), ''), ${afterId})`;
+  const { rows } = await sql<Row>`
+    select ${described(tx, cveId)} from (
+      select id, ${strength}::int as strength from assets
+      where org_id = ${orgId} and exists(${wanted}) and ${isAmong(wanted)} is true
+        and ${strength === 0 ? sql`true` : sql`not ${isAmong(stronger)}`} and ${afterId ? later : sql`true`}
+      order by name, id limit ${limit}
+    ) found join assets on assets.org_id = ${orgId} and assets.id = found.id
+    order by assets.name, assets.id`.execute(tx.db);
+  return rows;
 }
 
 /** Strongest evidence first, then by name. */
@@ -59,22 +81,19 @@ export async function listMatchedAssets(
   cveId: string,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<MatchedAsset>> {
-  const after = readCursor(cursor, cursorKey);
-  await requireKnownCve(tx, cveId);
-  const { orgId } = tx;
-  // A name can be longer than a cursor may be, so the cursor holds the asset's id.
-  const later = after
-    ? sql`(strength, assets.name, assets.id) >
-        (${after[0]}, coalesce((select name from assets where org_id = ${orgId} and id = ${after[1]}), ''), ${after[1]})`
-    : sql`true`;
-  const { rows } = await sql<Row>`
-    select ${described(tx, cveId)} from (
-      select assets.id, strength from (${strongestEvidence(tx, cveId)}) evidence
-      join assets on assets.org_id = ${orgId} and assets.id = evidence.asset_id
-      where strength >= 0 and ${later} and not exists(select from cves where id = ${cveId} and rejected)
-      order by strength, assets.name, assets.id limit ${limit + 1}
-    ) found join assets on assets.org_id = ${orgId} and assets.id = found.id
-    order by found.strength, assets.name, assets.id`.execute(tx.db);
+  const [first, lastId] = readCursor(cursor, cursorKey) ?? [0, null];
+  const { rejected } = await requireKnownCve(tx, cveId);
+  const rows: Row[] = [];
+  for (
+    let strength = first;
+    strength < CONFIDENCES.length && rows.length <= limit && !rejected;
+    strength++
+  ) {
+    const afterId = strength === first ? lastId : null;
+    rows.push(
+      ...(await assetsOfStrength(tx, cveId, { strength, afterId, limit: limit + 1 - rows.length })),
+    );
+  }
   return toPage(rows, limit, (row) => [row.strength, row.assetId], assetOf);
 }
 
@@ -93,8 +112,8 @@ export async function sampleAssets(
       select asset_id, min(strength) as strength from (
         select asset_id, 0 as strength from (${confirmedAssets(tx, cveId)}) confirmed
         union all
-        select asset_id, strength from (${softwareCopies(tx, cveId)}) copies
-        where strength < 3 and exists(select from software_totals
+        select asset_id, strength from (${softwareCopies(tx, cveId, sql`strength < 3`)}) copies
+        where exists(select from software_totals
             where org_id = ${tx.orgId} and cve_id = ${cveId} and confidence <> 'possible')
           and not ${isSettled(tx, cveId, sql`copies.asset_id`)}
         limit ${enough}

@@ -39,6 +39,11 @@ export function confirmedAssets(tx: OrgTx, cveId: CveId): RawBuilder<unknown> {
   return assetsWithFindings(tx, cveId, HOLDS);
 }
 
+/** The `asset_id` of each finding that its tool reports as fixed. */
+export function fixedAssets(tx: OrgTx, cveId: CveId): RawBuilder<unknown> {
+  return assetsWithFindings(tx, cveId, FIXED);
+}
+
 /** Whether a tool has had the last word on this asset: it reports the CVE there, or reports it fixed. */
 export function isSettled(
   tx: OrgTx,
@@ -50,11 +55,16 @@ export function isSettled(
 }
 
 /** `asset_id` and `strength` for each installed copy of matching software, strongest first. */
-export function softwareCopies({ orgId }: OrgTx, cveId: CveId): RawBuilder<unknown> {
+export function softwareCopies(
+  { orgId }: OrgTx,
+  cveId: CveId,
+  only: RawBuilder<unknown> = sql`true`,
+): RawBuilder<unknown> {
   return sql`
     select asset_id, strength from (
-      select software_id, array_position(${STRENGTHS}, confidence) as strength from software_matches
-      where org_id = ${orgId} and cve_id = ${cveId} order by 2, 1 offset 0
+      select software_id, strength
+      from software_matches, array_position(${STRENGTHS}, confidence) strength
+      where org_id = ${orgId} and cve_id = ${cveId} and ${only} order by 2, 1 offset 0
     ) matches cross join lateral (
       select asset_id from asset_software where org_id = ${orgId} and software_id = matches.software_id offset 0
     ) links`;
@@ -66,7 +76,7 @@ export function strongestEvidence(tx: OrgTx, cveId: CveId): RawBuilder<unknown> 
   return sql`
     select asset_id, case when min(rank) = 1 then -1 else min(rank) / 2 end as strength from (
       select asset_id, 0 as rank from (${confirmedAssets(tx, cveId)}) confirmed
-      union all select asset_id, 1 from (${assetsWithFindings(tx, cveId, FIXED)}) fixed
+      union all select asset_id, 1 from (${fixedAssets(tx, cveId)}) fixed
       union all select asset_id, 2 * strength from (${softwareCopies(tx, cveId)}) copies
     ) evidence group by asset_id`;
 }

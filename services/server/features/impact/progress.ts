@@ -48,8 +48,11 @@ export async function saveProgress(
     .execute();
 }
 
-/** Queues a recount of every CVE that software matches, since assets gained or lost programs. */
-export async function followInventory(tx: OrgTx): Promise<void> {
+/**
+ * Queues a recount of every CVE that software matches, since assets gained or lost programs. Gives
+ * the number of assets that have an inventory.
+ */
+export async function followInventory(tx: OrgTx): Promise<number> {
   const { orgId } = tx;
   const { rows } = await sql<{ inventory_revision: number; inventoried_assets: number }>`
     with queued as (
@@ -66,4 +69,5 @@ export async function followInventory(tx: OrgTx): Promise<void> {
       limit 1) listed
     where assets.org_id = ${orgId} and assets.retired_at is null`.execute(tx.db);
   if (rows[0]) await saveProgress(tx, rows[0]);
+  return rows[0]?.inventoried_assets ?? 0;
 }

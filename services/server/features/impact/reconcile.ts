@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import type { OrgTx } from '../../db/database';
 import { lockFindings } from '../findings/lock';
 import { retier } from '../findings/retier';
+import { currentRevision } from '../intel/read';
 import { alertAnnouncements, alertMatches, hasAlertsWaiting } from '../notifications/alerts';
 import { chunksOf } from '../sync/chunks';
 import { wakeDueSyncs } from '../sync/schedule';
@@ -23,6 +24,9 @@ const BATCHES = {
   server: { cves: 100, software: 2_000, tiers: 5_000, countedAssets: 50_000 },
 };
 const MOST_RECOUNTS_AT_ONCE = 50;
+
+/** The CVEs that wait to be counted again. Current zero-days are the urgent ones. */
+type Recounts = 'urgent' | 'others' | 'none';
 
 type Run = {
   ctx: Context;
@@ -72,24 +76,23 @@ async function resolveNewSoftware({ ctx, progress, batch, step }: Run): Promise<
   }
 }
 
-/** Counts the next few CVEs again, and says whether there were any. */
-function recountNext({ ctx, batch, step }: Run, only: 'urgent' | 'any'): Promise<boolean> {
+/** Counts the next few CVEs again, and says what is left. */
+function recountNext({ ctx, batch, step }: Run, inventoriedAssets: number): Promise<Recounts> {
+  const limit = Math.min(
+    MOST_RECOUNTS_AT_ONCE,
+    Math.ceil(batch.countedAssets / (inventoriedAssets + 1)),
+  );
   return step(async (tx) => {
-    const { inventoriedAssets } = await readProgress(tx);
-    const limit = Math.min(
-      MOST_RECOUNTS_AT_ONCE,
-      Math.ceil(batch.countedAssets / (inventoriedAssets + 1)),
-    );
-    const next = (await nextRecounts(tx, ctx.now(), limit)).filter(
-      ({ urgent }) => urgent || only === 'any',
-    );
+    const waiting = await nextRecounts(tx, ctx.now(), limit + 1);
+    const now = waiting.slice(0, limit);
     await recount(
       tx,
-      next.map(({ id }) => id),
+      now.map(({ id }) => id),
       ctx.now(),
     );
-    if (next.some(({ urgent }) => urgent)) await alertMatches(ctx, tx);
-    return next.length > 0;
+    if (now.some(({ urgent }) => urgent)) await alertMatches(ctx, tx);
+    const next = waiting[limit];
+    return !next ? 'none' : next.urgent ? 'urgent' : 'others';
   });
 }
 
@@ -135,8 +138,11 @@ export async function reconcileOrg(
     changed.length + dropped.length > 0 || hasNewSoftware || inventoryChanged || hasRecounts;
   await matchChangedCves(run, changed, dropped);
   if (hasNewSoftware) await resolveNewSoftware(run);
-  if (inventoryChanged) await step(followInventory);
-  while (mayRecount && (await recountNext(run, 'urgent')));
+  const inventoriedAssets = inventoryChanged
+    ? await step(followInventory)
+    : progress.inventoriedAssets;
+  let left: Recounts = mayRecount ? 'urgent' : 'none';
+  while (left === 'urgent') left = await recountNext(run, inventoriedAssets);
   for (const ids of chunksOf(named, run.batch.tiers)) {
     await step(async (tx) => {
       await retier(tx, ids);
@@ -144,16 +150,15 @@ export async function reconcileOrg(
     });
   }
   // The other recounts give way to a new revision, which may hold a zero-day.
-  let interrupted = false;
-  while (mayRecount && !interrupted && (await recountNext(run, 'any')))
-    interrupted = (await step(readProgress)).latestRevision > progress.latestRevision;
+  while (left !== 'none' && (await currentRevision(ctx.db.public)) === progress.latestRevision)
+    left = await recountNext(run, inventoriedAssets);
 
   await step(async (tx) => {
     await alertAnnouncements(ctx, tx, progress.revision);
     await alertMatches(ctx, tx);
     await saveProgress(tx, { revision: progress.latestRevision, checked_at: ctx.now() });
   });
-  if (interrupted) await ctx.queue.wake('reconcile', [orgId]);
+  if (left !== 'none') await ctx.queue.wake('reconcile', [orgId]);
   if (ctx.mailer) await ctx.queue.wake('deliver', [orgId]);
   if (progress.revision < progress.latestRevision) await wakeDueSyncs(ctx, orgId);
 }

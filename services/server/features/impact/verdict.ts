@@ -1,20 +1,13 @@
 import { sql } from 'kysely';
 import type { Verdict } from '@/lib/contract/impact';
 import { counted } from '@/lib/domain/counted';
-import { rateFinding } from '@/lib/domain/tiers';
+import { severityOfCvss } from '@/lib/domain/tiers';
 import type { OrgTx } from '../../db/database';
 import { readCoverage } from '../integrations/coverage';
 import { requireKnownCve } from './assets';
 import { checkedBy, generalGaps, oldest } from './coverage';
 import { isCurrent, isWatched } from './evidence';
 import { readProgress } from './progress';
-
-const UNRATED = {
-  kind: 'vulnerability',
-  severity: null,
-  maturity: 'unknown',
-  confirmed: true,
-} as const;
 
 type Facts = {
   cvss: number | null;
@@ -83,7 +76,7 @@ export async function readVerdict(tx: OrgTx, cveId: string, now: Date): Promise<
   const checking = Boolean(facts.recountPending || (watched && progress.hasSoftware && behind));
 
   const cve = {
-    severity: cvss === null ? null : rateFinding({ ...UNRATED, cvss }, []).severity,
+    severity: cvss === null ? null : severityOfCvss(cvss),
     onWatchlist: Boolean(facts.onWatchlist),
     bySoftware: Boolean(watched && facts.namesProduct),
     publishedAt,
