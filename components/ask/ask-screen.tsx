@@ -5,13 +5,17 @@ import { IconButton, QueryView } from '@/components/ui';
 import { useConversation } from '@/hooks/conversation';
 import type { ChatContext } from '@/lib/domain/analyst';
 import { ChatsSheet } from './chats-sheet';
-import { Composer } from './composer';
+import { Composer, type Draft } from './composer';
 import { Transcript } from './transcript';
 
 type Address = ChatContext & { chatId?: string };
-type Props = { address: Address; onOpen: (address: Address) => void };
+type Props = Draft & { address: Address; onOpen: (address: Address) => void };
 
-function ChatScreen({ address: { chatId: openedId, ...context }, onOpen }: Props): ReactNode {
+function ChatScreen({
+  address: { chatId: openedId, ...context },
+  onOpen,
+  ...draft
+}: Props): ReactNode {
   const [listing, setListing] = useState(false);
   const conversation = useConversation(context, openedId, (id) => router.setParams({ chatId: id }));
   const { saved, chatId } = conversation;
@@ -35,7 +39,7 @@ function ChatScreen({ address: { chatId: openedId, ...context }, onOpen }: Props
           />
         </>
       }
-      footer={(!saved || saved.data) && <Composer conversation={conversation} />}
+      footer={(!saved || saved.data) && <Composer {...draft} conversation={conversation} />}
     >
       {saved ? <QueryView query={saved}>{() => transcript}</QueryView> : transcript}
       {listing && (
@@ -63,11 +67,19 @@ export function AskScreen(): ReactNode {
   const params = useLocalSearchParams<Record<string, string>>();
   // The URL follows the chat, so that a reload finds it. Only opening another chat starts afresh.
   const [opened, setOpened] = useState({ count: 0, address: addressOf(params) });
+  const [draft, setDraft] = useState('');
 
   function open({ contextType, contextId, chatId }: Address): void {
     router.setParams({ contextType, contextId: contextId ?? undefined, chatId });
     setOpened(({ count }) => ({ count: count + 1, address: { contextType, contextId, chatId } }));
   }
 
-  return <ChatScreen key={opened.count} address={opened.address} onOpen={open} />;
+  return (
+    <ChatScreen
+      key={opened.count}
+      address={opened.address}
+      onOpen={open}
+      {...{ draft, setDraft }}
+    />
+  );
 }

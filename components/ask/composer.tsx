@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Platform, View, type TextInputKeyPressEvent } from 'react-native';
 import {
   Button,
@@ -20,11 +20,16 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing;
 }
 
-export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
+export type Draft = { draft: string; setDraft: Dispatch<SetStateAction<string>> };
+
+export function Composer({
+  conversation,
+  draft,
+  setDraft,
+}: Draft & { conversation: Conversation }): ReactNode {
   const { ask, busy, refusal } = conversation;
   const { tw } = useTheme();
   const offline = useOffline();
-  const [draft, setDraft] = useState('');
   const { data: question, error } = questionText.safeParse(draft);
   const hasText = draft.trim() !== '';
   const blocked = busy || offline;

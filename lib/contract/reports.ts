@@ -47,8 +47,6 @@ const reportFigures = z.object({
   /** CVEs that are "In Your Environment", and those of them on KEV. */
   matchedCves: z.number(),
   matchedKev: z.number(),
-  /** Whether new CVEs or software are still being compared. */
-  checking: z.boolean(),
   /** What was not checked, in whole sentences. */
   gaps: z.array(z.string()),
   integrations: z.array(

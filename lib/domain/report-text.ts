@@ -54,17 +54,16 @@ export function summaryOf(figures: ReportFigures): string[] {
     return [
       'No security tool has reported on any asset, so the organization’s exposure is unknown. This report holds public information only.',
     ];
-  const caveats = [
-    figures.checking && 'Some new vulnerabilities or software are still being checked.',
-    (figures.gaps.length > 0 || figures.integrations.some(({ state }) => state !== 'current')) &&
-      'Not everything was checked, or checked recently, so the true figures may be higher.',
-  ];
+  const isPartial =
+    figures.gaps.length > 0 || figures.integrations.some(({ state }) => state !== 'current');
   return [
     `The organization has ${counted(unresolved(figures), 'unresolved finding')}, across ${counted(figures.totalAssets, 'known asset')}. Of those, ${are(tiers.P0)} in the top tier, P0: critical flaws or attacks that call for action now.`,
     `Its assets match ${counted(matchedCves, 'publicly known flaw')} (CVEs). Of those, ${are(matchedKev)} on the US government’s list of flaws under attack (KEV), ${are(overdueKev.total)} past that list’s due date, and ${are(zeroDays.total)} among the recent zero-days.`,
     `In this period the tools first saw ${counted(movement.firstSeen, 'finding')}, and confirmed ${figure(movement.fixed)} as fixed.`,
-    caveats.filter(Boolean).join(' '),
-  ].filter(Boolean);
+    ...(isPartial
+      ? ['Not everything was checked, or checked recently, so the true figures may be higher.']
+      : []),
+  ];
 }
 
 /** The four figures that lead a report; none when no asset is known, since zeros would reassure. */

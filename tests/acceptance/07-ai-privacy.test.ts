@@ -102,3 +102,10 @@ test("no asset's name and no finding's id from any of the three tools gets throu
     expect(lastQuestion().replace(/\[(asset|id|arn)\]| ; /g, '')).toMatch(/^\W*$/);
   }
 });
+
+test("nor a finding's id that looks like no id", async () => {
+  server.standIn.falcon.tenant().addFinding('db-prod-7', 'CVE-2099-0002', { id: 'odd-key-42' });
+  await syncOrg(server, org);
+  await ask(org.owner, org, { message: 'Is ODD-KEY-42 worse than odd-key-43?' });
+  expect(lastQuestion()).toBe('Is [id] worse than odd-key-43?');
+});

@@ -26,6 +26,9 @@ test("a Director exports the last 30 days: a PDF with the API's tier counts and 
   for (const [tier, count] of Object.entries(tiers))
     expect(first).toMatch(new RegExp(`${tier} [A-Z][a-z, ]+ ${count} `));
 
+  expect(first).toContain('Endpoint vulnerabilities are read only for KEV CVEs and zero-days.');
+  expect(first).toContain('the true figures may be higher');
+
   const { items } = await director.get(`${org.path}/cves?group=environment&limit=10`);
   expect(items).toHaveLength(10);
   expect(details.match(/\d+ CVE-\d+-\d+/g)?.slice(0, 10)).toEqual(

@@ -41,12 +41,12 @@ test('the built-in analyst answers; chats are saved, reopened and deleted; offli
   await button('Delete chat: Are we exposed?').click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(screen(page).getByText('Ask the analyst')).toBeVisible();
+  await question.fill('And then?');
   await button('Saved chats').click();
   await expect(button('Delete chat')).toHaveCount(1);
   await page.getByRole('dialog').getByText('What are the remediation steps?').click();
   await expect(screen(page).getByText('fixed in 7.2.6')).toBeVisible();
 
-  await question.fill('And then?');
   await context.setOffline(true);
   await expect(button('Send')).toBeDisabled();
   await expect(button('Leadership brief')).toBeDisabled();

@@ -3,7 +3,7 @@ import type { CveDetail } from '@/lib/contract/cve-detail';
 import type { Cve } from '@/lib/contract/cves';
 import type { Finding } from '@/lib/contract/findings';
 import type { Verdict } from '@/lib/contract/impact';
-import type { Tier } from '@/lib/domain/vocabulary';
+import type { Overview } from '../reports/overview';
 import type { Scrubbed } from './scrub';
 
 // All that an analyst can be given: public CVE data, enums, counts and scrubbed text. No field may
@@ -44,15 +44,9 @@ export type CveFacts = {
   finding: FindingFacts | null;
 };
 
-export type OrganizationFacts = {
+export type OrganizationFacts = Overview & {
   about: 'organization';
-  totalAssets: number;
-  matchedCves: number;
-  matchedKev: number;
-  matchedCurrentZeroDays: number;
-  unresolvedFindings: Record<Tier, number>;
   topCves: Pick<Cve, 'id' | 'title' | 'score' | 'kev' | 'assetCount'>[];
-  gaps: string[];
 };
 
 export type Facts =

@@ -2,13 +2,11 @@ import type { CveDetail } from '@/lib/contract/cve-detail';
 import type { ChatContext } from '@/lib/domain/analyst';
 import type { OrgTx } from '../../db/database';
 import { readFinding } from '../findings/detail';
-import { tierTotals } from '../findings/totals';
-import { summarizeImpact } from '../impact/dashboard';
 import { readVerdict } from '../impact/verdict';
 import { orgCards } from '../intel/cards';
 import { readOrgDetail } from '../intel/detail';
 import { listFeed } from '../intel/feed';
-import { readExposure } from '../notifications/exposure';
+import { readOverview } from '../reports/overview';
 import type { Facts, FindingFacts, OrganizationFacts, PublicCve } from './analyst';
 
 // Fields are copied one by one, so that one added to a finding or a CVE does not reach the analyst.
@@ -68,16 +66,10 @@ async function cveFacts(
 }
 
 async function organizationFacts(tx: OrgTx, now: Date): Promise<OrganizationFacts> {
-  const { totalAssets, gaps, checking } = await summarizeImpact(tx, now);
-  const exposure = await readExposure(tx, now);
   const top = await listFeed(tx, { group: 'environment', limit: TOP_CVES }, now);
   return {
     about: 'organization',
-    totalAssets,
-    matchedCves: exposure.cves,
-    matchedKev: exposure.kev,
-    matchedCurrentZeroDays: exposure.currentZeroDays.length,
-    unresolvedFindings: await tierTotals(tx),
+    ...(await readOverview(tx, now)),
     topCves: top.items.map(({ id, title, score, kev, assetCount }) => ({
       id,
       title,
@@ -85,10 +77,6 @@ async function organizationFacts(tx: OrgTx, now: Date): Promise<OrganizationFact
       kev,
       assetCount,
     })),
-    gaps: [
-      ...gaps.map(({ message }) => message),
-      ...(checking ? ['New CVEs or software are still being checked.'] : []),
-    ],
   };
 }
 

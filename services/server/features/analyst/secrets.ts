@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { TOOLS } from '@/lib/domain/vocabulary';
 import type { OrgTx } from '../../db/database';
-import { recordId } from '../sync/batch';
+import { derivedId } from '../findings/ids';
 import { plainText, type Secrets } from './scrub';
 
 const ID_LIKE = /\w[\w.:/-]{2,}\w/g;
@@ -13,7 +13,7 @@ async function findingIdsIn(tx: OrgTx, question: string): Promise<string[]> {
     words.flatMap((word) => [word, word.toLowerCase(), word.toUpperCase()]),
   );
   const keys = [...spellings].flatMap((word) =>
-    TOOLS.map((tool) => recordId({ orgId: tx.orgId, tool, module: '' }, 'finding', word)),
+    TOOLS.map((tool) => derivedId(tx.orgId, tool, 'finding', word)),
   );
   const { rows } = await sql<{ external_id: string }>`
     select external_id from unnest(${keys}::uuid[]) wanted (id) cross join lateral (

@@ -1,14 +1,12 @@
 import type { Integration } from '@/lib/contract/integrations';
 import type { ReportFigures, ReportRange } from '@/lib/contract/reports';
 import type { OrgTx } from '../../db/database';
-import { tierTotals } from '../findings/totals';
 import { readFleet } from '../fleet/read';
-import { summarizeImpact } from '../impact/dashboard';
 import { readCards } from '../integrations/cards';
-import { readExposure } from '../notifications/exposure';
 import { orgProfile } from '../orgs/directory';
 import { readOverdueKev, readTopCves, readZeroDays } from './cves';
 import { readMovement } from './movement';
+import { readOverview } from './overview';
 import { periodOf } from './period';
 
 type IntegrationState = ReportFigures['integrations'][number]['state'];
@@ -28,8 +26,6 @@ export async function readFigures(
 ): Promise<ReportFigures> {
   const { name, timeZone } = await orgProfile(tx);
   const period = periodOf(range, timeZone, now);
-  const impact = await summarizeImpact(tx, now);
-  const exposure = await readExposure(tx, now);
   const cards = await readCards(tx, now);
   return {
     orgName: name,
@@ -37,17 +33,12 @@ export async function readFigures(
     rangeFrom: period.rangeFrom,
     rangeTo: period.rangeTo,
     generatedAt: now.toISOString(),
-    totalAssets: impact.totalAssets,
-    matchedCves: exposure.cves,
-    matchedKev: exposure.kev,
-    checking: impact.checking,
-    gaps: impact.gaps.map(({ message }) => message),
+    ...(await readOverview(tx, now)),
     integrations: cards.map((card) => ({
       tool: card.tool,
       state: stateOf(card),
       lastSyncAt: card.lastSyncAt,
     })),
-    tiers: await tierTotals(tx),
     topCves: await readTopCves(tx, now),
     movement: await readMovement(tx, period.start, period.end),
     overdueKev: await readOverdueKev(tx, period, now),

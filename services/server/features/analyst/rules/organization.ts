@@ -5,7 +5,7 @@ import { standingOf } from '../standing';
 import { bullets, listed, steps, type Answers } from './wording';
 
 export function organizationAnswers(facts: OrganizationFacts): Answers {
-  const { unresolvedFindings: tiers, topCves, totalAssets, gaps } = facts;
+  const { tiers, topCves, totalAssets, gaps } = facts;
   const standing = standingOf(facts);
   const counts = TIERS.map((tier) => `${tiers[tier].toLocaleString('en')} ${tier}`);
   const findings = totalAssets > 0 && `Unresolved findings: ${listed(counts)}.`;
@@ -24,8 +24,7 @@ export function organizationAnswers(facts: OrganizationFacts): Answers {
       'Work down the Impact tab, which lists the zero-days and KEV CVEs that match.',
     tiers.P1 > 0 && `Then fix the ${counted(tiers.P1, 'P1 finding')}.`,
     tiers.P2 + tiers.P3 > 0 && 'Take P2 and P3 in the regular patch cycle.',
-    gaps.length > 0 &&
-      'Have an Admin look at the tools that are missing, under Settings, Integrations.',
+    gaps.length > 0 && 'An Admin can widen what is checked under Settings, Integrations.',
   ]);
   return {
     brief: [standing, findings, top, sources],
