@@ -6,7 +6,7 @@ import { route } from './route';
 const cveParams = orgParams.extend({ cveId });
 const confidence = z.enum(CONFIDENCES);
 
-export const matchedAsset = z.object({
+const matchedAsset = z.object({
   assetId: z.string(),
   assetName: z.string(),
   assetType: z.enum(ASSET_TYPES),
@@ -28,7 +28,7 @@ export const listCveAssets = route({
 });
 
 /** Something that a tool could not tell us. */
-export const coverageGap = z.object({
+const coverageGap = z.object({
   tool: z.enum(TOOLS),
   kind: z.enum(['not_connected', 'not_synced', 'out_of_scope', 'denied', 'stale', 'no_inventory']),
   /** A whole sentence, such as "Endpoints were not checked for this CVE: … is not connected." */
@@ -69,7 +69,7 @@ export const getVerdict = route({
 
 export const IMPACT_ASSETS_SHOWN = 5;
 
-export const impactItem = z.object({
+const impactItem = z.object({
   cveId: z.string(),
   title: z.string(),
   /** With the environment's 10 points. */
@@ -95,7 +95,7 @@ export const listImpact = route({
   reply: pageOf(impactItem),
 });
 
-export const impactSummary = z.object({
+const impactSummary = z.object({
   /** Matched zero-days and KEV CVEs. */
   cves: z.number(),
   currentZeroDays: z.number(),

@@ -2,17 +2,11 @@ import { z } from 'zod';
 import { id, instant, MAX_PAGE_SIZE, orgParams, pageOf, pageQuery } from './common';
 import { route } from './route';
 
-export const INBOX_KINDS = [
-  'zero_day',
-  'zero_day_match',
-  'kev_added',
-  'first_sync',
-  'digest',
-] as const;
+const INBOX_KINDS = ['zero_day', 'zero_day_match', 'kev_added', 'first_sync', 'digest'] as const;
 export type InboxKind = (typeof INBOX_KINDS)[number];
 
 /** Its title and body hold counts and never an asset's name, so they can serve as push text. */
-export const inboxItem = z.object({
+const inboxItem = z.object({
   id: z.string(),
   kind: z.enum(INBOX_KINDS),
   title: z.string(),
@@ -70,7 +64,7 @@ const toggles = z.object({
 });
 export type NotificationToggles = z.infer<typeof toggles>;
 
-export const notificationPrefs = toggles.extend({
+const notificationPrefs = toggles.extend({
   /** Whether the server also sends these by e-mail. */
   emailed: z.boolean(),
 });

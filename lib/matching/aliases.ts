@@ -7,6 +7,8 @@ export type ProductAlias = {
   scheme?: 'java';
   /** Its records list only the newest flawed release of each line, and earlier ones are flawed too. */
   listsNewest?: true;
+  /** Its CNA has written "before 13.6" for a fix in 13.6.5. */
+  dropsPatch?: true;
 };
 
 export type Aliases = { products: ProductAlias[]; vendors: string[][] };
@@ -67,8 +69,13 @@ export const ALIASES: Aliases = {
         'acrobat dc',
       ],
     },
-    { vendors: ['apple'], names: ['macos', 'mac os x', 'os x'] },
-    { vendors: ['apple'], names: ['ios', 'ipados', 'iphone os', 'ios and ipados'] },
+    { vendors: ['apple'], names: ['macos', 'mac os x', 'os x'], dropsPatch: true },
+    { vendors: ['apple'], names: ['safari'], dropsPatch: true },
+    {
+      vendors: ['apple'],
+      names: ['ios', 'ipados', 'iphone os', 'ios and ipados'],
+      dropsPatch: true,
+    },
     { vendors: ['google'], names: ['chrome', 'chromium v8', 'chrome v8'] },
     { vendors: ['microsoft'], names: ['edge', 'edge chromium'] },
     {

@@ -6,7 +6,7 @@ import { cpeWords } from './records/nvd';
 import { stated, type Author } from './records/statement';
 import { spanInWords } from './span';
 
-export const MAX_PRODUCTS = 100;
+const MAX_PRODUCTS = 100;
 const MAX_RANGES = 20;
 
 export type ProductDescription = {

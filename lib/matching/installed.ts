@@ -100,7 +100,7 @@ function upstreamVersion({ version, format }: Software): string | null {
     .slice(0, MAX_VERSION_LENGTH)
     .split(/[\s(,]/, 1);
   if (!/^v?\d/i.test(first)) return null;
-  if (!PACKAGED_FORMATS.includes(format)) return first.replace(/^v/i, '');
+  if (!PACKAGED_FORMATS.includes(format)) return first.replace(/^v|\.windows\b/gi, '');
   return splitPackageVersion(first).upstream.replace(/[+~.]?(dfsg|ds\d|really).*/, '');
 }
 

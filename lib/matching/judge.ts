@@ -30,10 +30,13 @@ function opinionOf(installed: Installed, statements: Listed[]): Placement {
   const { version, compare, isWindows, identity } = installed;
   if (!statements.some(claimsHarm)) return { is: 'outside', why: 'is listed as unaffected' };
   if (!version) return { is: 'unreadable', why: 'has no known version' };
-  return place(
-    { version, compare, isWindows, listsNewest: !!identity.alias?.listsNewest },
-    statements,
-  );
+  const { listsNewest = false, dropsPatch } = identity.alias ?? {};
+  const placement = place({ version, compare, isWindows, listsNewest }, statements);
+  const [release] = /^\d+\.\d+/.exec(version) ?? [];
+  const mayBeCutShort =
+    dropsPatch && statements[0]?.author !== 'nvd' && placement.span?.to === release;
+  if (placement.is !== 'outside' || !release || !mayBeCutShort) return placement;
+  return { is: 'doubtful', why: `may lack the fix, which the record gives only as ${release}` };
 }
 
 /** The most trusted author who settles it, or else the one who comes nearest. */
@@ -42,7 +45,7 @@ function weigh(opinions: Opinion[]): Opinion | undefined {
   if (!first) return opinions.find(({ is }) => is === 'doubtful') ?? opinions[0];
   const dissent = first.is === 'outside' ? opinions.find(({ is }) => is === 'inside') : undefined;
   if (!dissent) return first;
-  // Apple writes "before 17.1" for a fix in 17.1.2, and the others then supply the last number.
+  // "Before 17.1.2" does not contradict "before 17.1": it supplies a number that was left off.
   if (first.span?.to && dissent.span?.to?.startsWith(`${first.span.to}.`)) return dissent;
   if (dissent.author === 'adp') return first;
   return {

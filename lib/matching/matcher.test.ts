@@ -79,6 +79,7 @@ test.each([
   ['A. Person|PuTTY release 1.2 (64-bit)|1.2.0.0', 'putty', 'putty', 'likely'],
   ['Tessel|Loom Professional|1.2', 'Tessel', 'Loom', 'likely'],
   ['Tessél|Métier|1.2', 'Tessel', 'Metier', 'likely'],
+  ['|loom|1.2|linux', 'n/a', 'https://github.com/tessel/loom', 'likely'],
   ['Other Corp|Loom|1.2', 'Tessel', 'Loom', 'possible'],
   ['Tessel|Loom|1.2', 'Tessel', 'Loom for iOS', 'outside'],
   ['Tessel|Loom Updater|1.2', 'Tessel', 'Loom', 'unrelated'],

@@ -20,7 +20,7 @@ const NOISE = wordSet(
 const MARKERS = wordSet('esr updater plugin addin extension sdk driver helper launcher');
 /** Dropped to find the product that an installed edition belongs to. */
 export const EDITIONS = wordSet(
-  'pro professional plus standard home community datacenter evaluation ultimate education premium free',
+  'pro professional plus standard home community datacenter evaluation ultimate education premium free ce oss',
 );
 /** A name made only of these identifies nothing without its vendor. */
 const GENERIC = wordSet(

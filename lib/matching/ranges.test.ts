@@ -13,6 +13,8 @@ test.each([
   ['2.1.2', lines, 'likely'],
   ['0.9', lines, 'likely'],
   ['7.2.4.0972', [{ version: '7.2.0', lessThanOrEqual: '7.2.4', status: 'affected' }], 'likely'],
+  ['7.2.4-972', [{ version: '7.2.4', status: 'affected' }], 'likely'],
+  ['2.45.0.windows.1', [{ version: '= 2.45.0', status: 'affected' }], 'likely'],
   ['7.2.4', [{ version: '7.0', lessThanOrEqual: '7.2', status: 'affected' }], 'possible'],
   ['7.9.4', [{ version: '7.0', lessThan: '7.*', status: 'affected' }], 'likely'],
   ['7.2.1', [{ version: '7.2.4', lessThanOrEqual: '7.2.4', status: 'affected' }], 'possible'],
@@ -77,6 +79,19 @@ describe('authors who disagree', () => {
     };
     expect(level('Tessel|Loom|1.0', record)).toBe('possible');
   });
+});
+
+test('a fix that Apple gives without its last number is no all clear until NVD agrees', () => {
+  const own = cna('Apple', 'macOS', [before('13.6', 'unspecified')]);
+  const withNvd = (versionEndExcluding) => ({
+    ...own,
+    ...nvd([cpe('o:apple:macos', { versionEndExcluding })]),
+  });
+  const levels = [own, withNvd('13.6.5'), withNvd('13.6')].map((record) =>
+    level('Apple|macOS|13.6.2|macos|os', record),
+  );
+  expect(levels).toEqual(['possible', 'likely', 'outside']);
+  expect(level('Apple|macOS|13.7|macos|os', own)).toBe('outside');
 });
 
 describe('Windows', () => {

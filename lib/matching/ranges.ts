@@ -55,7 +55,7 @@ function position({ version, compare, isWindows }: Subject, span: Span): Positio
       span.toInclusive &&
       end === 1 &&
       shared === wanted.length &&
-      given.length > shared &&
+      (given.length > shared || /^[\d._-]+$/.test(version)) &&
       /^[\d.]+$/.test(to)
     )
       return shared >= 3 ? 'inside' : 'near';

@@ -8,6 +8,7 @@ import { newStatement, stated, type Statement } from './statement';
 type Entry = NonNullable<Cve5Product['versions']>[number];
 
 const LABELLED = /^([a-z][a-z ]{1,60}): ?(\d.*)$/i;
+const REPOSITORY = /^(?:https:\/\/github\.com\/)?([a-z][a-z\d-]*)\/([a-z][\w.-]*)$/;
 const EVERY_VERSION = /^(all|any)( versions?)?$/i;
 
 function oneVersion(text: string, productName: string): string | null {
@@ -86,6 +87,8 @@ function header(author: 'cna' | 'adp', entry: Cve5Product): Statement {
   statement.platforms = platformsIn([...(entry.platforms ?? []), ...targets].join(' '));
   statement.ecosystem = ecosystemAt(entry.collectionURL ?? '') ?? ecosystemNamed(targets[0] ?? '');
   if (packageName) statement.otherNames.push({ vendor, product: packageName });
+  const [, owner, repository] = REPOSITORY.exec(statement.product) ?? [];
+  if (owner && repository) statement.otherNames.push({ vendor: owner, product: repository });
   // Several products in one entry's CPEs are the platforms that it runs on, not names for it.
   if (cpe?.part === 'a' && cpes.every(({ product }) => product === cpe.product)) {
     if (!statement.product) return { ...statement, vendor: cpe.vendor, product: cpe.product };
