@@ -4,7 +4,7 @@ import type { Organization } from '@/lib/contract/orgs';
 import { hasRole, type Role } from '@/lib/domain/roles';
 import { readStored, writeStored } from '@/services/client/storage';
 import type { z } from 'zod';
-import { mayStore, storagePrefix, useSession } from './session';
+import { mayStore, storagePrefix } from './session';
 
 /** Whose data a tree of screens shows. It never changes under them: they are mounted anew. */
 export type Scope = { user: User; org: Organization };
@@ -24,13 +24,6 @@ export function useOrg(): Organization {
 /** Whether the user has at least this role here. */
 export function useCan(needed: Role): boolean {
   return hasRole(useOrg().role, needed);
-}
-
-/** Calls back when the user or organization changes. Every store of filters resets itself here. */
-export function onScopeChange(listener: () => void): void {
-  useSession.subscribe((now, before) => {
-    if (now.orgId !== before.orgId || now.signInId !== before.signInId) listener();
-  });
 }
 
 type ScopedValue<Value> = { read(): Promise<Value | null>; write(value: Value): Promise<void> };

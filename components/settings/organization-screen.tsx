@@ -8,64 +8,41 @@ import { deleteOrg, leaveOrg } from '@/lib/contract/orgs';
 import { ROLE_LABELS } from '@/lib/domain/roles';
 import { OrganizationForm } from './organization-form';
 
-function OwnerActions(): ReactNode {
-  const org = useOrg();
-  const remove = useQuitOrg(deleteOrg);
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Section title="Ownership" footer="The Owner can leave only after transferring ownership.">
-        <Row
-          href="/settings/members"
-          icon="arrow-switch"
-          title="Transfer ownership"
-          detail="Choose the new Owner among the members"
-        />
-        <Row
-          danger
-          icon="trash"
-          title="Delete organization"
-          disabled={useOffline()}
-          onPress={() => setAsking(true)}
-        />
-      </Section>
-      {asking && (
-        <ConfirmDialog
-          danger
-          title="Delete this organization?"
-          text="Everyone loses access and the credentials are erased at once. Findings, reports and chats are removed within 24 hours. This cannot be undone."
-          typeToConfirm={org.name}
-          action="Delete"
-          onConfirm={() => remove.mutateAsync({})}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
+const LEAVE = {
+  icon: 'sign-out',
+  action: 'Leave',
+  text: 'You lose access at once, and need an invitation to come back.',
+} as const;
+const DELETE = {
+  icon: 'trash',
+  action: 'Delete',
+  text: 'Everyone loses access and the credentials are erased at once. Findings, reports and chats are removed within 24 hours. This cannot be undone.',
+} as const;
 
-function LeaveAction(): ReactNode {
+/** The Owner cannot leave, and nobody else can delete. */
+function QuitRow({ owner }: { owner: boolean }): ReactNode {
   const org = useOrg();
-  const leave = useQuitOrg(leaveOrg);
+  const offline = useOffline();
+  const quit = useQuitOrg(owner ? deleteOrg : leaveOrg);
   const [asking, setAsking] = useState(false);
+  const { icon, action, text } = owner ? DELETE : LEAVE;
   return (
     <>
-      <Section>
-        <Row
-          danger
-          icon="sign-out"
-          title="Leave organization"
-          disabled={useOffline()}
-          onPress={() => setAsking(true)}
-        />
-      </Section>
+      <Row
+        danger
+        icon={icon}
+        title={`${action} organization`}
+        disabled={offline}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmDialog
           danger
-          title={`Leave ${org.name}?`}
-          text="You lose access at once, and need an invitation to come back."
-          action="Leave"
-          onConfirm={() => leave.mutateAsync({})}
+          title={`${action} ${org.name}?`}
+          text={text}
+          typeToConfirm={owner ? org.name : undefined}
+          action={action}
+          onConfirm={() => quit.mutateAsync({})}
           onClose={() => setAsking(false)}
         />
       )}
@@ -76,6 +53,7 @@ function LeaveAction(): ReactNode {
 export function OrganizationScreen(): ReactNode {
   const org = useOrg();
   const admin = useCan('admin');
+  const owner = useCan('owner');
   return (
     <Screen title="Organization">
       {admin ? (
@@ -89,7 +67,19 @@ export function OrganizationScreen(): ReactNode {
           <Fact label="Your role">{ROLE_LABELS[org.role]}</Fact>
         </Section>
       )}
-      {org.role === 'owner' ? <OwnerActions /> : <LeaveAction />}
+      <Section
+        footer={owner ? 'The Owner can leave only after transferring ownership.' : undefined}
+      >
+        {owner && (
+          <Row
+            href="/settings/members"
+            icon="arrow-switch"
+            title="Transfer ownership"
+            detail="Choose the new Owner among the members"
+          />
+        )}
+        <QuitRow owner={owner} />
+      </Section>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { scoreTone, TIER_TONES } from '@/lib/domain/palette';
-import type { Severity, Tier } from '@/lib/domain/vocabulary';
-import { capitalize } from './format';
+import type { Tier } from '@/lib/domain/vocabulary';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useTheme, type Colour, type Tone } from './theme';
@@ -35,10 +34,6 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactNode {
 
 export function TierBadge({ tier }: { tier: Tier }): ReactNode {
   return <Badge label={tier} tone={TIER_TONES[tier]} />;
-}
-
-export function SeverityBadge({ severity }: { severity: Severity }): ReactNode {
-  return <Badge label={capitalize(severity)} tone={severity} />;
 }
 
 const SCORE_SIZES = {

@@ -1,6 +1,6 @@
 export { TIER_TONES } from '@/lib/domain/palette';
 export { Avatar } from './avatar';
-export { Badge, ScoreBadge, SeverityBadge, TierBadge, type BadgeTone } from './badge';
+export { Badge, ScoreBadge, TierBadge, type BadgeTone } from './badge';
 export { Banner, FailureBanner } from './banner';
 export { BarChart } from './bar-chart';
 export { Button, IconButton } from './button';

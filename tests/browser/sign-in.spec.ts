@@ -1,3 +1,4 @@
+import { HOUR } from '@/lib/domain/time';
 import { printedCode } from '../support/api';
 import {
   enterCode,
@@ -8,12 +9,14 @@ import {
   serveApp,
   shots,
   signIn,
-  storedText,
   test,
 } from './support';
 
 const server = serveApp();
-const HOUR = 3_600_000;
+
+/** What is stored, apart from the push token, which names the device and not the user. */
+const userKeys = (page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => key !== 'push-token'));
 
 test.beforeAll(async () => {
   await server.createOrg('owner@acme-test.dev', { name: 'Acme', domain: 'acme-test.dev' });
@@ -87,7 +90,7 @@ test('an expired token is renewed, and a revoked session returns to where it was
   server.clock.advance(HOUR);
   await save('Too late');
   await expect(page.getByText('Your session has ended')).toBeVisible();
-  expect(await storedText(page)).toBe('{}');
+  expect(await userKeys(page)).toEqual([]);
 
   await enterCode(page, server, email);
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('On call');
@@ -103,7 +106,7 @@ test('signing out wipes this browser, in every tab', async ({ page, context }) =
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await expect(page).toHaveURL(`${server.url}/sign-in`);
   await expect(other.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-  await expect.poll(() => storedText(page)).toBe('{}');
+  await expect.poll(() => userKeys(page)).toEqual([]);
 });
 
 test('signing out everywhere ends the other sessions', async ({ page }) => {
