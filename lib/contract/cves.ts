@@ -66,15 +66,13 @@ export const listCves = route({
 });
 
 export const feedSummary = z.object({
-  /** The server's time. Keep it, and send it as `since` on the next visit. */
+  /** The server's time. Keep it, to compare with `noticedAt` on the next visit. */
   asOf: instant,
   /** The window that the counts and the list use; null is all time. */
   days: z.number().nullable(),
   /** The window that was asked for held no CVE, so all time is shown. */
   fellBack: z.boolean(),
   counts: z.record(z.enum(GROUPS), z.number()),
-  /** CVEs noticed after `since`; 0 without it. */
-  newCount: z.number(),
   /** Current zero-days that match the organization, highest score first. */
   actNow: z.array(cve),
   /** Recent stories of exploited zero-days that name no CVE, newest first. */
@@ -103,9 +101,6 @@ export const getFeedSummary = route({
   summary: 'What surrounds the feed: counts, urgent CVEs and the state of its sources',
   access: 'member',
   params: orgParams,
-  query: z.object({
-    days,
-    since: z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time' }).optional(),
-  }),
+  query: z.object({ days }),
   reply: feedSummary,
 });

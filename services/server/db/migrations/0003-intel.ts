@@ -54,7 +54,7 @@ create index cves_zero_day on cves (score desc, activity_at desc, id) where grou
 create index cves_high_epss on cves (score desc, activity_at desc, id) where groups & 16 <> 0;
 create index cves_watched on cves (id) where kev or is_zero_day;
 create index cves_unlisted on cves (id) where groups = 0;
-create index cves_by_activity on cves (activity_at) include (groups, noticed_at);
+create index cves_by_activity on cves (activity_at) include (groups);
 create index cves_by_revision on cves (revision);
 
 -- How many CVEs have each value of cves.groups, so that no request counts them all.

@@ -207,10 +207,15 @@ test('"Act now" holds the current zero-days that match', async () => {
   });
 });
 
-test('what arrived since the last visit is new, unless it is history', async () => {
-  const newSince = async (time: Date) =>
-    (await org.owner.get(`${org.path}/feed?since=${time.toISOString()}`)).newCount;
-  expect([await newSince(shift(start, -HOUR)), await newSince(server.clock.now())]).toEqual([1, 0]);
+test('recent activity is noticed when it arrives, and history is not', async () => {
+  const { asOf } = await org.owner.get(`${org.path}/feed`);
+  const cves = await org.owner.all(`${org.path}/cves`);
+  const newSince = (visit: string) =>
+    cves.filter(({ noticedAt }) => noticedAt > visit).map(({ id }) => id);
+  expect([newSince(shift(start, -HOUR).toISOString()), newSince(asOf)]).toEqual([
+    ['CVE-2099-0002'],
+    [],
+  ]);
 });
 
 test('the detail explains the score and keeps the evidence', async () => {

@@ -4,6 +4,7 @@ import { startOfDay } from '@/lib/domain/zero-day';
 import type { Context } from '../../context';
 import { vacuumChanged } from '../../db/vacuum';
 import type { Rejected } from '../../net/io';
+import { readAhead } from '../../net/read-ahead';
 import { UpstreamError } from '../../net/upstream-error';
 import type { Source, SourceIo, SourcePage } from '../../sources/source';
 import { wakeFollowers } from './follow-up';
@@ -18,18 +19,6 @@ const MOST_LOGGED = 20;
 
 export function sourceIo({ http, now, config }: Context, signal: AbortSignal): SourceIo {
   return { http, now, signal, keys: { nvd: config.NVD_API_KEY, github: config.GITHUB_TOKEN } };
-}
-
-/** Asks for the next item while the caller works on the one before. */
-async function* readAhead<T>(items: AsyncIterable<T>): AsyncGenerator<T> {
-  const iterator = items[Symbol.asyncIterator]();
-  for (let step = await iterator.next(); !step.done;) {
-    const next = iterator.next();
-    // Its failure is thrown below, once the item before it is stored.
-    next.catch(() => {});
-    yield step.value;
-    step = await next;
-  }
 }
 
 /** One read of one source, from its cursor to its end. */

@@ -4,11 +4,9 @@ import type { Parsed } from '@/lib/contract/route';
 import type { SourceStatus } from '@/lib/contract/sources';
 import type { PublicGroup } from '@/lib/domain/groups';
 import { CORE_SOURCE_IDS } from '@/lib/domain/source-status';
-import { shift } from '@/lib/domain/time';
 import { currentSince } from '@/lib/domain/zero-day';
 import type { OrgTx } from '../../db/database';
 import { orgCards } from './cards';
-import { NEWS_AGE } from './cve-rows';
 import { windowStart } from './feed';
 import { GROUP_BITS, inGroup } from './group-bits';
 import { sourceStatuses } from './source-states';
@@ -38,19 +36,6 @@ async function countGroups(tx: OrgTx, since: Date | null): Promise<FeedSummary['
     zero_day: count('zero_day'),
     high_epss: count('high_epss'),
   };
-}
-
-async function countNew(tx: OrgTx, visit: Date, since: Date | null): Promise<number> {
-  // Only recent activity is ever noticed late, which lets the index on activity find these.
-  const oldest = Math.max(shift(visit, -NEWS_AGE).getTime(), since?.getTime() ?? 0);
-  const { total } = await tx.db
-    .selectFrom('cves as c')
-    .select((eb) => eb.fn.countAll<number>().as('total'))
-    .where(inGroup('all'))
-    .where('activity_at', '>=', new Date(oldest))
-    .where('noticed_at', '>', visit)
-    .executeTakeFirstOrThrow();
-  return total;
 }
 
 async function urgentIds(tx: OrgTx, now: Date): Promise<string[]> {
@@ -85,7 +70,7 @@ function loadingOf(core: SourceStatus[]): FeedSummary['loading'] {
 
 export async function summarizeFeed(
   tx: OrgTx,
-  { days, since: visit }: Parsed<typeof getFeedSummary, 'query'>,
+  { days }: Parsed<typeof getFeedSummary, 'query'>,
   now: Date,
 ): Promise<FeedSummary> {
   const since = await windowStart(tx.public, days, now);
@@ -98,7 +83,6 @@ export async function summarizeFeed(
     days: (since && days) ?? null,
     fellBack: days !== undefined && !since && counts.all > 0,
     counts,
-    newCount: visit ? await countNew(tx, new Date(visit), since) : 0,
     actNow: await orgCards(tx, await urgentIds(tx, now), now),
     reportedWithoutCve: await recentReports(tx.public, now),
     updatedAt:
