@@ -3,6 +3,7 @@ import { EDITIONS, MAX_NAME_LENGTH, readName, readVendor, type Name } from './na
 import { ecosystemNamed, platformsIn, type Platform } from './platforms';
 import { stated } from './records/statement';
 import type { Software } from './software';
+import { MAX_VERSION_LENGTH } from './span';
 import { compareDotted } from './versions/dotted';
 import { distroTag, splitPackageVersion } from './versions/distro';
 import { javaVersion } from './versions/java';
@@ -25,7 +26,6 @@ export type Installed = {
   isWindows: boolean;
 };
 
-const MAX_VERSION_LENGTH = 200;
 const SCHEMES: Record<string, Comparator> = {
   npm: compareSemver,
   go: compareSemver,

@@ -1,4 +1,4 @@
-import { lowerBound, singleSpan, upperBound, type Span } from './span';
+import { lowerBound, MAX_VERSION_LENGTH, singleSpan, upperBound, type Span } from './span';
 
 const MAX_LENGTH = 4000;
 
@@ -32,7 +32,11 @@ const VERSION = /^v?(\d[\w.+~*:-]*?)\.?$/;
 
 /** Whether a whole field is one version and not words or a commit. */
 export function isVersion(text: string): boolean {
-  return text.length <= 80 && VERSION.test(text.toLowerCase()) && !/^[0-9a-f]{20,}$/i.test(text);
+  return (
+    text.length <= MAX_VERSION_LENGTH &&
+    VERSION.test(text.toLowerCase()) &&
+    !/^[0-9a-f]{20,}$/i.test(text)
+  );
 }
 
 function toTokens(text: string, productName: string): string[] {

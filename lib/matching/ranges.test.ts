@@ -29,6 +29,7 @@ test.each([
   ['5.17.34827', [before('5.17.10')], 'unverified'],
   ['16.0', [before('2019.1')], 'unverified'],
   ['', [before('2.0')], 'unverified'],
+  ['1.0', [before(`2${'.0'.repeat(101)}`)], 'unverified'],
 ])('version %j against %j is %s', (version, versions, expected) => {
   expect(level(`Tessel|Loom|${version}`, cna('Tessel', 'Loom', versions))).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { Installed } from './installed';
 import type { Statement } from './records/statement';
-import { spanInWords, type Span } from './span';
+import { MAX_VERSION_LENGTH, spanInWords, type Span } from './span';
 import { compareDotted } from './versions/dotted';
 import { compareNumbers, leadingNumbers, type Comparator, type Order } from './versions/order';
 
@@ -36,6 +36,7 @@ function order(compare: Comparator, version: string, bound: string): Order {
 
 function position({ version, compare, isWindows }: Subject, span: Span): Position {
   const { from, to } = span;
+  if (Math.max(from?.length ?? 0, to?.length ?? 0) > MAX_VERSION_LENGTH) return 'unknown';
   const start = from ? order(compare, version, from) : 1;
   if (start === -1 || (start === 0 && span.fromExclusive)) return 'before';
   if (!to) return start === null ? 'unknown' : 'inside';

@@ -8,8 +8,11 @@ export type Span = {
   single?: 'listed' | 'ambiguous';
 };
 
+/** A longer version is not compared. */
+export const MAX_VERSION_LENGTH = 200;
+
 const NO_LOWER_BOUND = /^(0+(\.0+)*|\*|-|n\/a|unspecified|all|any|)$/i;
-const WILDCARD = /(\.[x*])+$/i;
+const WILDCARD = /(\.[x*]){1,4}$/i;
 
 export function lowerBound(text: string | undefined): string | null {
   const bound = text?.trim() ?? '';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE, shift } from '@/lib/domain/time';
-import { publishCves, type TestCve } from '@/tests/support/cves';
+import { publishCves, storeFrom, type TestCve } from '@/tests/support/cves';
 import { connect, syncOrg } from '@/tests/support/integrations';
 import { addMember } from '@/tests/support/members';
 import { startServer, type TestServer } from '@/tests/support/server';
@@ -218,4 +218,33 @@ test('items are kept for 180 days, and their alerts are still not repeated', asy
   expect((await org.owner.all(`${org.path}/inbox`)).map(({ title }) => title)).toEqual([
     'Your week to 5 April 2027',
   ]);
+});
+
+test("an advisory and its CVE match a finding's package as one flaw, with one alert", async () => {
+  const code = await server.createOrg('admin@code-test.dev');
+  await connect(server, code, 'code_scanner');
+  const { name, format } = await server.ctx.db.withOrg(code.id, ({ db }) =>
+    db.selectFrom('software').selectAll().where('format', '=', 'npm').executeTakeFirstOrThrow(),
+  );
+  const cveId = 'CVE-2099-7015';
+  const packages = [{ ecosystem: format, name, range: '< 9.0', fixedIn: '9.0' }];
+  const advisory = {
+    cveId,
+    ref: 'GHSA-2222-3333-4444',
+    updatedAt: null,
+    url: 'https://example.com/advisory',
+  };
+  await storeFrom(server.ctx, 'github', {
+    claims: [{ ...advisory, title: 'A flaw', affected: { packages } }],
+  });
+  await publish([{ id: cveId, zeroDayReportedAt: now() }]);
+
+  const rows = await code.owner.all(`${code.path}/impact`);
+  expect(rows.filter((row) => row.cveId === cveId)).toMatchObject([{ confidence: 'likely' }]);
+  expect(rows[0].assets[0]).toMatchObject({
+    tool: 'code_scanner',
+    reason: `${name} 1.4.2 is below 9.0`,
+  });
+  const inbox = await code.owner.all(`${code.path}/inbox`);
+  expect(inbox.filter(({ kind }) => kind === 'zero_day_match')).toMatchObject([{ cveId }]);
 });
