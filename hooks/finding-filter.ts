@@ -23,7 +23,7 @@ export type FacetValue = (typeof FACETS)[Facet][number];
 export const FACET_NAMES = Object.keys(FACETS) as Facet[];
 
 /** What a person has chosen. `defaults`: the tool's default view may apply. */
-export type Filter = Record<Facet, FacetValue[]> & { q: string; defaults: boolean };
+type Filter = Record<Facet, FacetValue[]> & { q: string; defaults: boolean };
 /** Whose findings a screen lists. No filter widens it. */
 export type Subject = { tool: Tool; assetId?: string; group?: string };
 export type FindingQuery = Sent<typeof countFindings, 'query'>;

@@ -57,7 +57,7 @@ export function FindingScreen(): ReactNode {
               <Banner
                 tone="danger"
                 title="This finding is stale"
-                text={`${TOOL_LABELS[finding.tool].vendor} last confirmed it ${formatWhen(finding.lastSeen)}. It may have changed since.`}
+                text={`Last confirmed by ${TOOL_LABELS[finding.tool].vendor}: ${formatWhen(finding.lastSeen)}. It may have changed since.`}
               />
             )}
             <Summary finding={finding} />

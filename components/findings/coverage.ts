@@ -3,7 +3,7 @@ import type { ToolStatus } from '@/lib/contract/integrations';
 import { TOOL_LABELS } from '@/lib/domain/vocabulary';
 
 /** A reason why a tool's findings may be missing or old. */
-export type Gap = { title: string; text: string; failed: boolean };
+type Gap = { title: string; text: string; failed: boolean };
 
 type Module = ToolStatus['modules'][number];
 

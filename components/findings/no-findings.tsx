@@ -36,7 +36,7 @@ export function NoFindings({ listing }: { listing: Listing }): ReactNode {
     <EmptyState
       icon="inbox"
       title={filtering.subject.group ? 'Nothing is left in this group' : 'No unresolved findings'}
-      text={`${vendor} was last synced ${formatWhen(status.lastSyncAt)}. ${limit}`.trim()}
+      text={`Last sync of ${vendor}: ${formatWhen(status.lastSyncAt)}. ${limit}`.trim()}
     >
       <Button label="Show resolved" onPress={() => filtering.change({ status: ['resolved'] })} />
     </EmptyState>

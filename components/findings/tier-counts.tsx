@@ -23,7 +23,7 @@ export function TierCounts({ filtering, counts }: Props): ReactNode {
             aria-label={`${tier}: ${count ?? 'not counted'}`}
             onPress={() => filtering.toggle('tier', tier)}
             style={tw(
-              'min-w-1/5 grow justify-center rounded-lg border px-2 py-0.5',
+              'min-w-1/5 grow justify-center rounded-lg border px-2.5 py-1',
               on ? 'border-link bg-accent-soft' : 'border-line',
             )}
           >

@@ -11,6 +11,7 @@ export function IntegrationsScreen(): ReactNode {
   const { tw } = useTheme();
   const { tool: wanted } = useLocalSearchParams<{ tool?: string }>();
   const query = useIntegrations();
+  // The tool that the user came for leads, then the endpoint platform.
   const place = ({ tool }: Integration): number =>
     [tool === wanted, tool === 'endpoint', true].indexOf(true);
   return (

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Integration } from '@/lib/contract/integrations';
 import { INTEGRATIONS } from '@/lib/domain/integrations';
 
-export type Settings = {
+type Settings = {
   region: string;
   credentials: Record<string, string>;
   filters: Integration['filters'];

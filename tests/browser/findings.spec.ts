@@ -30,7 +30,8 @@ test('a Member opens a finding and resolves it with a note; the list follows', a
   await expect(button(page, 'Sync now')).toHaveCount(0);
   await review(page, 'findings');
 
-  await screen(page).getByRole('searchbox').fill('db-prod-7');
+  // Slowly, so that the list reloads between keys: the field must keep the focus.
+  await screen(page).getByRole('searchbox').pressSequentially('db-prod-7', { delay: 300 });
   await expect(rows(page).filter({ hasNotText: 'db-prod-7' })).toHaveCount(0);
   await rows(page).filter({ hasText: 'CVE-2099-0004' }).click();
   await expect(screen(page).getByText('P1: on KEV, high, confirmed on this host')).toBeVisible();

@@ -30,6 +30,11 @@ test('Fleet Health leads from a count to its hosts, and from a host to its findi
   const bars = `Online ${online}, Stale ${stale}, Outdated ${outdated}, Contained ${contained}`;
   await expect(screen(page).getByRole('img', { name: bars })).toBeVisible();
   await review(page, 'fleet');
+  const chart = (await screen(page).getByRole('img', { name: bars }).boundingBox())!;
+  await page.mouse.click(chart.x + chart.width * 0.9, chart.y + chart.height / 2);
+  await expect(hosts).toHaveCount(contained);
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await button(page, 'Contained').click();
   const trend = screen(page).getByRole('img', { name: 'Contained hosts by day' });
   expect((await trend.getAttribute('aria-label'))!.split(', ')).toHaveLength(DAYS + 1);

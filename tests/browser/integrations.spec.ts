@@ -30,6 +30,12 @@ test('a missing scope is named, and never reads as no findings', async ({ page }
   tenant.allow('Alerts');
   await button(page, 'Test').click();
   await expect(page.getByText(`${FALCON} is connected`)).toBeVisible();
+  await button(page, 'Edit').click();
+  await button(page, 'Vulnerabilities to read: KEV and zero-days').click();
+  await page.getByText('All vulnerabilities').click();
+  await button(page, 'Save and test').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  await expect(card(page, FALCON).getByText('All vulnerabilities')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(rows(page).first()).toBeVisible();
   await expect(screen(page).getByRole('alert')).toHaveCount(0);
