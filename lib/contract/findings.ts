@@ -125,7 +125,7 @@ const findingCounts = z.object({
   defaultView: z
     .object({ severities: z.array(z.enum(SEVERITIES)), maturities: z.array(z.enum(MATURITIES)) })
     .nullable(),
-  /** False when a search matches too many findings to count: show "5,000+", and no `hidden`. */
+  /** False when a search matches too many findings to count: show "2,000+", and no `hidden`. */
   exact: z.boolean(),
 });
 export type FindingCounts = z.infer<typeof findingCounts>;

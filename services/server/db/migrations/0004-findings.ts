@@ -155,7 +155,7 @@ create table findings (
 );
 -- These do not begin with org_id: while a first sync outgrows the statistics, the planner would take
 -- "this organization" for a few rows and walk all of them in search of each id.
-create index findings_by_flaw on findings (flaw_id, status, asset_id, org_id);
+create index findings_by_flaw on findings (flaw_id, status, asset_id, id, org_id);
 create index findings_by_asset on findings (asset_id, org_id);
 call isolate('findings');
 

@@ -6,7 +6,8 @@ import { FINDING_STATUSES } from '@/lib/domain/vocabulary';
 import { readCursor, toPage } from '../../db/cursor';
 import type { OrgTx } from '../../db/database';
 import { findingRows, toFinding } from './present';
-import { hasAny, isSelected, onAssets, rollupOf, select, type Selection } from './selection';
+import { isSelected, onAssets, rollupOf, select, type Selection } from './selection';
+import { anyOf } from './sql';
 
 export type PagedFilter = FindingFilter & { cursor?: string | undefined; limit: number };
 
@@ -29,8 +30,8 @@ function byFlaw(tx: OrgTx, selection: Selection, after: ListKey, size: number) {
     from (
       select * from flaws f
       where ${selection.flaws} and (f.rank, f.id) >= (${rank}, ${flawId})
-        and ${isBroad ? hasAny(tx, selection) : sql`${whole} and ${rollupOf(selection)} > 0`}
-      order by f.rank, f.id limit ${size + 1}
+        and ${rollupOf(selection)} > 0 and ${isBroad ? sql`true` : whole}
+      order by f.rank, f.id limit ${isBroad ? null : size + 1} offset 0
     ) f
     cross join lateral (
       select * from (values ${sql.join(cells)}) cell (status, count)
@@ -50,8 +51,8 @@ function byFlaw(tx: OrgTx, selection: Selection, after: ListKey, size: number) {
 function byAsset(tx: OrgTx, selection: Selection, assets: RawBuilder<string>, after: ListKey) {
   return sql`
     select f.rank, flaw_id, status, asset_id, held.id
-    from ${onAssets(tx, assets, selection.statuses)} held join flaws f on f.id = held.flaw_id
-    where ${selection.flaws} and not ${selection.whole}
+    from ${onAssets(tx, assets)} held join flaws f on f.id = held.flaw_id
+    where ${selection.flaws} and not ${selection.whole} and status = ${anyOf(selection.statuses)}
       and (f.rank, flaw_id, status, asset_id, held.id) > (${sql.join(after)})`;
 }
 

@@ -27,7 +27,7 @@ export type Selection = {
 };
 
 /** The most findings that a search by asset name counts. */
-const MAX_HITS = 5000;
+const MAX_HITS = 2000;
 
 function defaultViewOf(filter: FindingFilter, tools: Selection['tools']): Selection['defaultView'] {
   const { tool = [], tier = [], severity = [], maturity = [], defaults } = filter;
@@ -50,13 +50,27 @@ function flawCondition(tx: OrgTx, filter: FindingFilter, view: Selection['defaul
   return sql<boolean>`(${sql.join(parts, sql` and `)})`;
 }
 
-/** The findings on the selected assets, as rows of `findings`. */
-export function onAssets(tx: OrgTx, assets: Sql<string>, statuses: FindingStatus[]): Sql<unknown> {
+/** The findings on `assets`, and a row of nulls for an asset that has none. */
+export function onAssets(tx: OrgTx, assets: Sql<string>): Sql<unknown> {
   return sql`(
-    select held.* from ${assets} asset cross join lateral (
+    select held.* from ${assets} asset left join lateral (
       select id, flaw_id, asset_id, status from findings
-      where org_id = ${tx.orgId} and asset_id = asset.id and (status = ${anyOf(statuses)}) is true
-      offset 0) held)`;
+      where org_id = ${tx.orgId} and asset_id = asset.id offset 0) held on true)`;
+}
+
+/** Looks at up to `limit` findings on `assets`, and counts by flaw those with a wanted status. */
+async function sample(tx: OrgTx, assets: Sql<string>, statuses: string[], limit: number | null) {
+  const { rows } = await sql<{ seen: number; ids: string[]; hits: Selection['hits'] | null }>`
+    with held as (select * from ${onAssets(tx, assets)} held limit ${limit}),
+      wanted as (select * from held where status = ${anyOf(statuses)})
+    select (select count(*) from held) as seen,
+      array(select distinct asset_id from wanted) as ids,
+      (select json_object_agg(flaw_id, count)
+        from (select flaw_id, count(*) from wanted group by flaw_id) counts) as hits`.execute(
+    tx.db,
+  );
+  const { seen = 0, ids = [], hits } = rows[0] ?? {};
+  return { isBroad: seen === limit, ids, hits: hits ?? {} };
 }
 
 export async function select(tx: OrgTx, filter: FindingFilter): Promise<Selection> {
@@ -72,33 +86,26 @@ export async function select(tx: OrgTx, filter: FindingFilter): Promise<Selectio
   if (!text && !filter.assetId) return { ...plain, whole: sql`true` };
 
   const names = (table: string) => sql<boolean>`strpos(${sql.id(table, 'search')}, ${text}) > 0`;
-  let matching = tx.db.selectFrom('assets').select('id').where('org_id', '=', tx.orgId);
-  if (filter.tool?.length) matching = matching.where('tool', '=', anyOf(filter.tool));
-  matching = matching.where(names('assets'));
-  if (filter.assetId) matching = matching.where('id', '=', filter.assetId);
-  const found = await matching.limit(MAX_HITS).execute();
+  const listOf = (ids: string[]) => sql<string>`(select unnest(${ids}::uuid[]) as id)`;
+  const named = tx.db
+    .selectFrom('assets')
+    .select('id')
+    .where('org_id', '=', tx.orgId)
+    .where(names('assets'));
 
-  const ids = filter.assetId ? [filter.assetId] : found.map(({ id }) => id);
-  const whole = filter.assetId ? sql<boolean>`false` : names('f');
-  if (ids.length === 0) return { ...plain, whole };
-
-  const listed = sql<string>`(select unnest(${ids}::uuid[]) as id)`;
-  const { rows } = await sql<{ flaw_id: string; count: number }>`
-    select flaw_id, count(*) from (
-      select flaw_id from ${onAssets(tx, listed, statuses)} held
-      limit ${filter.assetId ? null : MAX_HITS}
-    ) held group by flaw_id`.execute(tx.db);
-  const counted = rows.reduce((sum, { count }) => sum + count, 0);
-  const isBroad = !filter.assetId && Math.max(counted, ids.length) >= MAX_HITS;
-  return {
-    ...plain,
+  if (filter.assetId) {
+    const assets = listOf([filter.assetId]);
+    const { hits } = await sample(tx, assets, statuses, null);
     // Within one asset, a search that is not of its name narrows the flaws.
-    flaws: filter.assetId && found.length === 0 ? sql`${flaws} and ${names('f')}` : flaws,
-    whole,
-    assets: isBroad ? sql`${matching}` : listed,
-    hits: Object.fromEntries(rows.map(({ flaw_id, count }) => [flaw_id, count])),
-    isBroad,
-  };
+    const isNamed = !text || (await named.where('id', '=', filter.assetId).executeTakeFirst());
+    const narrowed = isNamed ? flaws : sql<boolean>`${flaws} and ${names('f')}`;
+    return { ...plain, flaws: narrowed, whole: sql`false`, assets, hits };
+  }
+
+  const matching = sql<string>`${filter.tool?.length ? named.where('tool', '=', anyOf(filter.tool)) : named}`;
+  const { isBroad, ids, hits } = await sample(tx, matching, statuses, MAX_HITS);
+  const assets = isBroad ? matching : ids.length > 0 ? listOf(ids) : null;
+  return { ...plain, whole: names('f'), assets, hits, isBroad };
 }
 
 /** How many of flaw `f`'s findings have a selected status. */
@@ -118,15 +125,4 @@ export function countOf(selection: Selection): Sql<number> {
 /** Whether a row of `findings` under flaw `f` is selected, given its status. */
 export function isSelected({ whole, assets }: Selection): Sql<boolean> {
   return assets ? sql`(${whole} or asset_id in ${assets}) is true` : whole;
-}
-
-/** Whether any of flaw `f`'s findings is selected. */
-export function hasAny(tx: OrgTx, selection: Selection): Sql<boolean> {
-  const counted = sql<boolean>`${countOf(selection)} > 0`;
-  if (!selection.isBroad) return counted;
-  return sql`(case when ${counted} then true when ${rollupOf(selection)} = 0 then false else exists (
-    select from findings
-    where org_id = ${tx.orgId} and flaw_id = f.id and status = ${anyOf(selection.statuses)}
-      and ${isSelected(selection)}
-    offset 0) end)`;
 }
