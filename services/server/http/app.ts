@@ -16,6 +16,16 @@ import { registerWebApp } from './web-app';
 
 const BODY_LIMIT = 64 * 1024;
 
+/** Many clients send this content type with every call, also one that has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parse(request, body, done)),
+  );
+}
+
 export async function buildApp(ctx: Context, webRoot: string | null): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
@@ -28,6 +38,7 @@ export async function buildApp(ctx: Context, webRoot: string | null): Promise<Fa
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  acceptEmptyJson(app);
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.debug(
       { method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },

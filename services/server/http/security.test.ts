@@ -45,6 +45,13 @@ test('a body over 64 KiB is refused', async () => {
   expect([status, body.error.code]).toEqual([413, 'too_large']);
 });
 
+test('an empty JSON body is no body', async () => {
+  const { owner, path } = await server.createOrg('admin@acme-test.dev');
+  const post = (to) => owner.call('POST', to, undefined, { 'content-type': 'application/json' });
+  expect((await post(`${path}/sync`)).body.error.message).toMatch(/nothing to sync/);
+  expect((await post('/orgs')).body.error.code).toBe('invalid_request');
+});
+
 test('a flood from one client is cut off, but not other clients or signed-in users beside it', async () => {
   const { tokens } = await server.signIn('pat@acme-test.dev');
   const app = await appWith({});
