@@ -15,10 +15,11 @@ async function pagesFrom(io: SourceIo, url: string, from: Cursor): Promise<Sourc
   const file = await downloadIfChanged(io, { url, maxBytes: 32 * MB, retries: 1 }, from.version);
   if (!file) return [];
   const { releasedAt, ...catalog } = readKevCatalog(file.text);
-  // The mirror runs minutes behind, and must not take back what CISA's site has just added.
-  const lags = url === MIRROR && from.version?.url === CISA;
-  if (lags && releasedAt && from.releasedAt && releasedAt < from.releasedAt) return [];
-  const next = { version: file.version, releasedAt };
+  // The mirror or a cache can run behind, and must not take back what has just been added.
+  if (releasedAt && from.releasedAt && releasedAt < from.releasedAt) return [];
+  // A date in the future would shut out every catalog until then.
+  const isPlausible = releasedAt && releasedAt <= io.now().toISOString();
+  const next = { version: file.version, releasedAt: isPlausible ? releasedAt : from.releasedAt };
   return [...catalogPages<Cursor>(catalog, { from, next, whole: true })];
 }
 

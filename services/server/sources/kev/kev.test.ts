@@ -73,3 +73,16 @@ it('does not let a mirror that lags take an entry back', async () => {
   serve(/kev-data/, catalog([row(1001)]));
   expect(await poll()).toMatchObject({ pages: [], error: undefined });
 });
+
+it('ignores an older catalog from the same address, unless the newer was dated in the future', async () => {
+  const { poll, serve, standIn } = await start();
+  const read = async (number, dateReleased) => {
+    standIn.clearFaults();
+    serve(BOTH, catalog([row(number)], { dateReleased }));
+    return (await poll()).ids;
+  };
+  expect(await read(1001, '2025-08-02T10:00:00Z')).toEqual(['CVE-2099-1001']);
+  expect(await read(1002, '2025-08-01T10:00:00Z')).toEqual([]);
+  expect(await read(1003, '2205-08-03T10:00:00Z')).toEqual(['CVE-2099-1003']);
+  expect(await read(1004, '2025-08-04T10:00:00Z')).toEqual(['CVE-2099-1004']);
+});
