@@ -24,6 +24,8 @@ export type Call = {
   body?: object;
   /** Takes "not found" for some of the ids asked for as an answer. */
   allowMissing?: boolean;
+  /** Findings do not need it, so where it is not offered the module is unavailable and not failing. */
+  optional?: boolean;
 };
 
 const envelope = z.object({
@@ -80,6 +82,9 @@ function failureOf(call: Call, status: number, body: Envelope, secrets: string[]
   }
   if (code === 404 && (call.query?.after || call.query?.offset || 'after' in (call.body ?? {}))) {
     return new CursorExpired();
+  }
+  if (code === 404 && call.optional) {
+    return new UpstreamError('permission', `Falcon does not offer ${call.scope} at this address.`);
   }
   const trace = body.meta?.trace_id ? ` (trace ${quote(body.meta.trace_id, secrets)})` : '';
   const words = error?.message ? `: ${quote(error.message, secrets)}` : '';

@@ -47,11 +47,12 @@ function stateOf({ status, show_in_ui }: z.output<typeof alert>): ObservedFindin
 
 function toFinding(record: z.output<typeof alert>): ObservedFinding {
   const hostId = record.agent_id || record.device?.device_id;
+  const hostname = record.device?.hostname;
   return {
     externalId: record.composite_id,
     asset: {
-      externalId: hostId || 'unknown-host',
-      name: record.device?.hostname || hostId || 'Unknown host',
+      externalId: hostId || (hostname ? `hostname:${hostname}` : 'unknown-host'),
+      name: hostname || hostId || 'Unknown host',
       type: 'host',
     },
     kind: 'detection',
@@ -83,9 +84,12 @@ export function detections(api: FalconApi): FalconModule {
     probe: () => probeList(api, ALERTS, [ENDPOINT_ONLY]),
     async *read({ since }) {
       const which = since ? changedSince('updated_timestamp', since) : "status:!'closed'";
-      for await (const { records, total } of readList(api, ALERTS, [ENDPOINT_ONLY, which])) {
+      for await (const { records, total, missing } of readList(api, ALERTS, [
+        ENDPOINT_ONLY,
+        which,
+      ])) {
         const { items, rejected } = readRecords(records, alert, 'composite_id');
-        yield { findings: items.map(toFinding), rejected, total };
+        yield { findings: items.map(toFinding), rejected: [...rejected, ...missing], total };
       }
     },
   };

@@ -14,6 +14,7 @@ const APPLICATIONS: List = {
   pageSize: 1000,
   call: (page) => ({
     scope: 'Assets',
+    optional: true,
     path: '/discover/combined/applications/v1',
     query: { ...page, facet: 'host_info' },
   }),
@@ -47,9 +48,9 @@ export function discover(api: FalconApi): FalconModule {
     probe: () => probeList(api, APPLICATIONS, [NAMED]),
     async *read({ since }) {
       const which = since ? [NAMED, changedSince(CHANGED_AT, since)] : [NAMED];
-      for await (const { records, total } of readList(api, APPLICATIONS, which)) {
+      for await (const { records, total, missing } of readList(api, APPLICATIONS, which)) {
         const { items, rejected } = readRecords(records, application, 'id');
-        yield { software: items.flatMap(toSoftware), rejected, total };
+        yield { software: items.flatMap(toSoftware), rejected: [...rejected, ...missing], total };
       }
     },
   };

@@ -197,3 +197,24 @@ describe('Spotlight', () => {
     expect(rejected).toEqual([{ ref, reason: 'created_timestamp: not a time' }]);
   });
 });
+
+test('detections that name their hosts only by hostname stay on separate hosts', async () => {
+  const resources = ['web-1', 'web-2'].map((hostname) => ({
+    composite_id: hostname,
+    created_timestamp: '2026-01-01T00:00:00Z',
+    device: { hostname },
+  }));
+  upstream.standIn.inject({ match: /alerts/, status: 200, body: JSON.stringify({ resources }) });
+  const { findings } = await read('detections');
+  expect(new Set(findings.map(({ asset }) => asset.externalId)).size).toBe(2);
+});
+
+test('a 404 makes sensor builds and software unavailable, and fails any other module', async () => {
+  upstream.standIn.inject({ match: /policy|discover|spotlight/, status: 404 });
+  const { checks } = await falcon.test(upstream.io, { ...tenant.connection, filters: {} });
+  expect(Object.fromEntries(checks.map(({ module, failure }) => [module, failure?.kind]))).toEqual({
+    sensor_builds: 'permission',
+    software: 'permission',
+    spotlight: 'bad-response',
+  });
+});

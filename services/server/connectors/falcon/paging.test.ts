@@ -148,3 +148,20 @@ test('keeps a listed host whose details did not come from being taken as gone', 
   expect(assets.map(({ name }) => name)).toEqual(['db-prod-7']);
   expect(rejected).toMatchObject([{ ref: 'gone' }]);
 });
+
+test('ends a list at a repeat of its last page, once its total has been read', async () => {
+  const resources = [{ id: 'a', aid: 'h', created_timestamp: '2026-01-01T00:00:00Z' }];
+  const pagination = { total: 1, after: 'again' };
+  standIn.inject({ match: /spotlight/, ...json({ meta: { pagination }, resources }) });
+  expect((await read('spotlight')).findings).toHaveLength(1);
+});
+
+test.each(['detections', 'software'])(
+  '%s: a last page short of the total keeps the rest from being taken as gone',
+  async (id) => {
+    const resources = [{ composite_id: 'a', created_timestamp: '2026-01-01T00:00:00Z' }];
+    const pagination = { total: 23, after: '' };
+    standIn.inject({ match: PAGED[id], ...json({ meta: { pagination }, resources }) });
+    expect((await read(id)).rejected).toEqual([{ ref: '', reason: 'only 1 of 23 were sent' }]);
+  },
+);

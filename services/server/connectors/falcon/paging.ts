@@ -1,4 +1,5 @@
 import { MINUTE, shift } from '@/lib/domain/time';
+import type { Rejected } from '../../net/io';
 import { UpstreamError } from '../../net/upstream-error';
 import { instant } from '../records';
 import { CursorExpired, type Call, type FalconApi, type Reply } from './api';
@@ -20,8 +21,8 @@ export type List = {
   call(page: { filter: string; sort: string; limit: number; after?: string }): Call;
 };
 
-/** `total` is given with the first page. */
-export type RawPage = { records: unknown[]; total?: number };
+/** `total` is given with the first page. `missing` stands for records that were counted and not sent. */
+export type RawPage = { records: unknown[]; total?: number; missing: Rejected[] };
 
 /** The filter term for a time at or after `date`, cut to whole seconds. */
 function notBefore(field: string, date: Date): string {
@@ -62,23 +63,24 @@ async function* follow(api: FalconApi, list: List, terms: string[]): AsyncGenera
     const isEmpty: boolean = resources.length === 0;
     // The list is live, so the lowest total is all that can be required. A closing page says 0.
     if (total !== undefined && (!isEmpty || read === 0)) expected = Math.min(expected, total);
-    read += resources.length;
 
     const mark = JSON.stringify([resources[0], resources.at(-1)]);
     if (!isEmpty && mark === previous) {
+      // The last page can carry a cursor too, and a repeat of that page loses nothing.
+      if (read >= expected) return;
       throw new UpstreamError('bad-response', `Falcon sent the same ${first.scope} page twice`);
     }
     previous = mark;
+    read += resources.length;
 
     pending = after && !isEmpty ? api.call(pageCall(list, terms, list.pageSize, after)) : undefined;
     // It is awaited in the next round, unless the reader stops first.
     pending?.catch(() => {});
-    if (!isEmpty) yield { records: resources, total };
     const slack = list.changesComeLast ? 0 : Math.floor(expected * CHURN);
-    const isShort = Number.isFinite(expected) && read + slack < expected;
-    if (!pending && isShort && (isEmpty || list.changesComeLast)) {
-      throw endedEarly(first.scope, read, expected);
-    }
+    const isShort = !pending && Number.isFinite(expected) && read + slack < expected;
+    const missing = isShort ? [{ ref: '', reason: `only ${read} of ${expected} were sent` }] : [];
+    if (!isEmpty) yield { records: resources, total, missing };
+    if (isShort && (isEmpty || list.changesComeLast)) throw endedEarly(first.scope, read, expected);
   }
 }
 
@@ -100,9 +102,9 @@ export async function* readList(
     const [from, pagesBefore] = [reached, pages];
     try {
       const resume = from ? [notBefore(list.orderedBy, new Date(from))] : [];
-      for await (const { records, total } of follow(api, list, [...terms, ...resume])) {
+      for await (const { records, total, missing } of follow(api, list, [...terms, ...resume])) {
         if (list.resumable) reached = lastTime(records, list.orderedBy) ?? reached;
-        yield { records, total: pages++ === 0 ? total : undefined };
+        yield { records, total: pages++ === 0 ? total : undefined, missing };
       }
       // A restart meets at least the last record read, so an empty one is not the list's end.
       if (pages === 0 || pages > pagesBefore) return;

@@ -24,6 +24,7 @@ export function sensorBuilds(api: FalconApi): FalconModule {
   const list = (platform: string) =>
     api.call({
       scope: 'Sensor update policies',
+      optional: true,
       path: '/policy/combined/sensor-update-builds/v1',
       query: { platform: platform.toLowerCase(), stage: 'prod' },
     });
