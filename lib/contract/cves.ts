@@ -65,7 +65,7 @@ export const listCves = route({
   reply: pageOf(cve),
 });
 
-export const feedSummary = z.object({
+const feedSummary = z.object({
   /** The server's time. Keep it, to compare with `noticedAt` on the next visit. */
   asOf: instant,
   /** The window that the counts and the list use; null is all time. */

@@ -21,7 +21,7 @@ export function staleAfterDays(id: SourceId): number {
   return STALE_AFTER_DAYS[id] ?? 60;
 }
 
-export type SourceHealth = {
+type SourceHealth = {
   failed: boolean;
   hasSucceeded: boolean;
   /** The date of its newest record; without one, the first poll. */

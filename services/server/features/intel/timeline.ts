@@ -4,7 +4,7 @@ import { startOfDay } from '@/lib/domain/zero-day';
 import { sourceOf } from './source-of';
 
 type Event = CveDetail['timeline'][number];
-export type Origin = Pick<Event, 'source' | 'sourceName' | 'url'>;
+type Origin = Pick<Event, 'source' | 'sourceName' | 'url'>;
 
 const MOST_EVENTS = 100;
 const MIDNIGHT = 'T00:00:00.000Z';
