@@ -9,12 +9,15 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('on a phone: the server’s address, a wrong code, the right one, and a first organization', async () => {
-  serveAccount([]);
+  const account = serveAccount([]);
   fakeApi.serve(requestCode, () => ({ delivery: 'email' }));
   fakeApi.serve(verifyCode, ({ body }) =>
     body.code === '123456' ? TOKENS : fakeApi.refuse('invalid_code', 'That code is wrong'),
   );
-  fakeApi.serve(createOrg, ({ body }) => anOrg({ name: body.name }));
+  fakeApi.serve(createOrg, ({ body }) => {
+    account.orgs = [anOrg({ name: body.name })];
+    return account.orgs[0];
+  });
   await startApp({ feed: SettingsScreen });
 
   await screen.findByText('Send code');
