@@ -14,7 +14,7 @@ import { host } from './fleet';
 import { tool } from './integrations';
 import { route } from './route';
 
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 const status = z.enum(FINDING_STATUSES, `must be one of ${FINDING_STATUSES.join(', ')}`);
 const groupKey = z.string().regex(/^[\w-]{1,60}$/, 'is not the key of a group');
@@ -57,6 +57,7 @@ export type Rated = z.infer<typeof rated>;
 
 const finding = rated.extend({
   id,
+  orgId: id,
   externalId: z.string(),
   assetId: id,
   assetName: z.string(),

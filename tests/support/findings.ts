@@ -55,7 +55,10 @@ export async function stateOf(client: ApiClient, path: string) {
   const { takenAt: _, trend: __, ...fleet } = await client.get(`${path}/fleet`);
   return {
     findings: Object.fromEntries(
-      findings.map(({ id: _, assetId: __, lastSeen: ___, ...rest }) => [rest.externalId, rest]),
+      findings.map(({ id: _, orgId: __, assetId: ___, lastSeen: ____, ...rest }) => [
+        rest.externalId,
+        rest,
+      ]),
     ),
     groups: groups.map((g) => `${g.cveId ?? g.title} ${g.findingCount} ${g.assetCount}`).sort(),
     counts: await client.get(`${path}/findings/counts`),

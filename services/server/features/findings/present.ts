@@ -50,6 +50,7 @@ export function toFinding(row: FindingRow, tools: Map<Tool, ToolState>, now: Dat
     : Math.min(seenAt, row.resolved_at?.getTime() ?? seenAt);
   return {
     id: row.id,
+    orgId: row.org_id,
     externalId: row.external_id,
     assetId: row.asset_id,
     assetName: row.asset_name,

@@ -45,6 +45,18 @@ export async function updateModule(
     .execute();
 }
 
+const SMALL_MODULE = 100_000;
+
+/** Has the next sync read small modules completely. A large one waits for its daily read. */
+export async function askForCompleteReads(tx: OrgTx, tool?: Tool): Promise<void> {
+  await tx.db
+    .updateTable('integration_modules')
+    .set({ complete_wanted: true })
+    .where((eb) => eb.and({ org_id: tx.orgId, tool }))
+    .where('size', '<=', SMALL_MODULE)
+    .execute();
+}
+
 export async function updateIntegration(
   tx: OrgTx,
   tool: Tool,

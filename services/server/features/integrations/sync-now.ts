@@ -5,7 +5,7 @@ import type { OrgTx } from '../../db/database';
 import { ApiError } from '../../errors';
 import { rateLimited } from '../auth/rate-limit';
 import { lockFindings } from '../findings/lock';
-import { requestSyncs, syncKey } from '../sync/schedule';
+import { requestThoroughSyncs, syncKey } from '../sync/schedule';
 
 const PAUSE = 5 * MINUTE;
 
@@ -29,7 +29,7 @@ export async function startSync(
     const allowedAt = await syncAllowedAt(tx, now);
     if (allowedAt)
       throw rateLimited('Sync now works once in 5 minutes', allowedAt.getTime() - now.getTime());
-    const requested = await requestSyncs(tx);
+    const requested = await requestThoroughSyncs(tx);
     if (requested.length === 0)
       throw new ApiError('conflict', 'There is nothing to sync. Connect or enable an integration.');
     await tx.db

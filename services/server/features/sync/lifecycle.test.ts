@@ -200,6 +200,19 @@ test('a row with an unknown severity is stored; one that cannot be read is not t
   );
 });
 
+test('a read in which no record can be understood fails, and closes nothing', async () => {
+  const { org, falcon, statuses } = await scene();
+  for (const host of falcon.hostnames())
+    for (const id of falcon.findingsOf(host))
+      falcon.changeFinding(host, id, { aid: 7, created_timestamp: 7 });
+  await org.sync().then(org.sync);
+  expect(await org.card()).toMatchObject({
+    status: 'failing',
+    lastError: expect.stringContaining('3 records, and none'),
+  });
+  expect(await statuses()).toEqual(['open', 'open', 'open']);
+});
+
 test("a retired host's findings are out of scope at once, and it leaves the fleet", async () => {
   const { org, falcon, statuses } = await scene();
   falcon.dropHost('alpha');

@@ -4,6 +4,7 @@ import type { OrgTx } from '../../db/database';
 import { derivedId } from '../findings/ids';
 import { lockFindings } from '../findings/lock';
 import { followsWatchlist } from '../integrations/connection';
+import { askForCompleteReads } from '../integrations/modules';
 import { ENABLED, type IntegrationRow } from '../integrations/state';
 import { watchlist } from '../intel/read';
 import { inEachOrg } from '../orgs/each-org';
@@ -56,10 +57,17 @@ export async function requestSyncs(tx: OrgTx): Promise<Tool[]> {
   return rows.map(({ tool }) => tool);
 }
 
+/** Someone who asks for a sync expects to see removals too, which only a complete read shows. */
+export async function requestThoroughSyncs(tx: OrgTx): Promise<Tool[]> {
+  const tools = await requestSyncs(tx);
+  await askForCompleteReads(tx);
+  return tools;
+}
+
 /** Starts a sync of every enabled integration, whatever the schedule. Returns how many. */
 export async function requestAllSyncs(ctx: Context): Promise<number> {
   const keys = await inEachOrg(ctx, async (tx) =>
-    (await requestSyncs(tx)).map((tool) => syncKey(tx.orgId, tool)),
+    (await requestThoroughSyncs(tx)).map((tool) => syncKey(tx.orgId, tool)),
   );
   await ctx.queue.wake('sync', keys);
   return keys.length;

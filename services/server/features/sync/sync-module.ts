@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
+import { counted } from '@/lib/domain/counted';
 import { DAY } from '@/lib/domain/time';
 import type { Connection, Module } from '../../connectors/connector';
 import { CONNECTORS } from '../../connectors/registry';
 import { toJson } from '../../db/json';
+import { UpstreamError } from '../../net/upstream-error';
 import { breadthOf } from '../integrations/connection';
-import { updateModule } from '../integrations/modules';
+import { askForCompleteReads, updateModule } from '../integrations/modules';
 import type { ModuleRow } from '../integrations/state';
 import { readModule, type Reading } from './read-module';
 import type { Run } from './run-context';
@@ -14,9 +16,6 @@ import { presentFindings, sweepFindings, type Whereabouts } from './sweep-findin
 
 /** What a sync reads. `origin` is the vendor's account and region. */
 export type Scope = { origin: string; filters: Connection['filters']; watchlist: string[] };
-
-/** A module up to this size is read completely again when hosts leave or return; others wait a day. */
-const SMALL_MODULE = 100_000;
 
 function inScope(run: Run, scope: Scope): (finding: Whereabouts) => boolean {
   const watchlist = new Set(scope.watchlist);
@@ -34,16 +33,8 @@ async function holdsAnything(run: Run, { id, provides }: Module): Promise<boolea
   return !(await held.next()).done;
 }
 
-function askForCompleteReads(run: Run): Promise<unknown> {
-  return run.write((tx) =>
-    tx.db
-      .updateTable('integration_modules')
-      .set({ complete_wanted: true })
-      .where('org_id', '=', tx.orgId)
-      .where('tool', '=', run.tool)
-      .where('size', '<=', SMALL_MODULE)
-      .execute(),
-  );
+function isUnreadable({ records, rejected }: Reading): boolean {
+  return records === 0 && rejected > 0;
 }
 
 /** Lets go of what a complete read no longer holds. */
@@ -51,7 +42,8 @@ async function sweep(run: Run, module: Module, scope: Scope, state: ModuleRow, r
   const wasSeen = (id: string) => reading.ids.has(keyOf(id));
   if (module.provides === 'assets') {
     const gone = (await activeAssets(run, sql`listed`)).filter((id) => !wasSeen(id));
-    if (gone.length > 0 || reading.returned) await askForCompleteReads(run);
+    if (gone.length > 0 || reading.returned)
+      await run.write((tx) => askForCompleteReads(tx, run.tool));
     await retireAssets(run, gone);
   }
   if (module.provides === 'findings') {
@@ -112,10 +104,17 @@ export async function syncModule(run: Run, module: Module, scope: Scope): Promis
       : null;
   if (!isComplete) {
     const rejected = changes?.rejected || state.rejected;
-    return run.write((tx) => updateModule(tx, run.tool, module.id, { ...done, rejected }));
+    const doubt = changes && isUnreadable(changes) && { complete_wanted: true };
+    return run.write((tx) =>
+      updateModule(tx, run.tool, module.id, { ...done, rejected, ...doubt }),
+    );
   }
 
   const reading = await readModule(run, module, owner, { ...request, since: null });
+  if (isUnreadable(reading)) {
+    const sent = `${module.label} sent ${counted(reading.rejected, 'record')}`;
+    throw new UpstreamError('bad-response', `${sent}, and none could be read`);
+  }
   // A tool that has lost its data also answers with nothing, so that is believed only a day later.
   const isDoubtful = reading.records === 0 && (await holdsAnything(run, module));
   const emptySince = isDoubtful ? (state.empty_since ?? startedAt) : null;

@@ -50,7 +50,7 @@ test("a failing Inspector keeps its findings, stale, and leaves the other tools'
   expect((await org.list('tool=code_scanner')).some(({ stale }) => stale)).toBe(false);
 });
 
-test("the inventory follows upgrades and uninstalls by the day's complete read", async () => {
+test("the inventory follows upgrades and uninstalls by the day's complete read, or by Sync now", async () => {
   const falcon = server.standIn.falcon.tenant(1);
   const [host = ''] = falcon.hostnames();
   const versions = () =>
@@ -73,6 +73,6 @@ test("the inventory follows upgrades and uninstalls by the day's complete read",
   await org.wait(DAY).then(org.sync);
   expect(await versions()).toEqual(['2.0']);
   falcon.uninstall(host, 'Sketchpad');
-  await org.wait(DAY).then(org.sync);
+  await org.owner.post(`${org.path}/sync`).then(server.settle);
   expect(await versions()).toEqual([]);
 });
