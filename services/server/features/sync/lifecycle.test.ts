@@ -213,6 +213,14 @@ test('a read in which no record can be understood fails, and closes nothing', as
   expect(await statuses()).toEqual(['open', 'open', 'open']);
 });
 
+test('a sensor build that cannot be read does not fail the sync', async () => {
+  const { org } = await scene();
+  const body = JSON.stringify({ resources: [{ build: '20709', sensor_version: '' }] });
+  server.standIn.inject({ match: /sensor-update-builds/, times: 1, status: 200, body });
+  await org.sync();
+  expect(await org.card()).toMatchObject({ status: 'ok', stale: false });
+});
+
 test("a retired host's findings are out of scope at once, and it leaves the fleet", async () => {
   const { org, falcon, statuses } = await scene();
   falcon.dropHost('alpha');
@@ -229,6 +237,14 @@ test('a narrower filter is not a fix, and a wider one brings findings back as th
   expect(await statuses()).toEqual(['out_of_scope', 'out_of_scope', 'open']);
   await configure({ filters: { spotlight: 'all' } });
   expect(await statuses()).toEqual(['accepted', 'open', 'open']);
+});
+
+test('a finding that the tool rates below the filter is out of scope, and a closed one is fixed', async () => {
+  const { falcon, cve, statuses, nextDay } = await scene('critical_high');
+  falcon.changeFinding('alpha', cve, { cve: { id: cve, severity: 'MEDIUM' } });
+  falcon.closeFinding('beta', cve);
+  await nextDay();
+  expect(await statuses()).toEqual(['out_of_scope', 'fixed', 'open']);
 });
 
 test("another account's read leaves the old findings out of scope; an empty one leaves them open", async () => {

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { afterReport } from '@/lib/domain/finding-lifecycle';
-import type { Severity } from '@/lib/domain/vocabulary';
 import { recountFlaws } from '../findings/asset-counts';
 import { applyChanges, lifeOf, placeOf, TRACKED_COLUMNS } from '../findings/changes';
 import { anyOf, PRESENT } from '../findings/sql';
@@ -12,7 +11,6 @@ const READS_PER_WRITE = 10;
 
 export type Whereabouts = {
   isDetection: boolean;
-  severity: Severity | null;
   cveIds: string[];
   origin: string;
   retired: boolean;
@@ -55,7 +53,7 @@ function close(run: Run, sweep: Sweep, ids: string[]): Promise<void> {
         on.on('assets.org_id', '=', tx.orgId).onRef('assets.id', '=', 'f.asset_id'),
       )
       .select(TRACKED_COLUMNS.map((column) => `f.${column}` as const))
-      .select(['seen_at', 'kind', 'tool_severity', 'cve_ids', 'origin', 'retired_at'])
+      .select(['seen_at', 'kind', 'cve_ids', 'origin', 'retired_at'])
       .where('f.org_id', '=', tx.orgId)
       .where('f.id', '=', anyOf(ids))
       .execute();
@@ -63,7 +61,6 @@ function close(run: Run, sweep: Sweep, ids: string[]): Promise<void> {
     const changes = rows.map((before) => {
       const isFixed = sweep.wasInScope({
         isDetection: before.kind === 'detection',
-        severity: before.tool_severity,
         cveIds: before.cve_ids,
         origin: before.origin,
         retired: before.retired_at !== null,

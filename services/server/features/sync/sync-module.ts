@@ -19,10 +19,11 @@ export type Scope = { origin: string; filters: Connection['filters']; watchlist:
 
 function inScope(run: Run, scope: Scope): (finding: Whereabouts) => boolean {
   const watchlist = new Set(scope.watchlist);
-  return ({ origin, retired, isDetection, severity, cveIds }) => {
+  return ({ origin, retired, isDetection, cveIds }) => {
     if (origin !== scope.origin || retired) return false;
     const watched = cveIds.some((id) => watchlist.has(id));
-    return isDetection || CONNECTORS[run.tool].covers(scope.filters, { severity, watched });
+    // Severity does not count: one that the tool has lowered leaves the read too, still open.
+    return isDetection || CONNECTORS[run.tool].covers(scope.filters, { severity: null, watched });
   };
 }
 
@@ -111,7 +112,8 @@ export async function syncModule(run: Run, module: Module, scope: Scope): Promis
   }
 
   const reading = await readModule(run, module, owner, { ...request, since: null });
-  if (isUnreadable(reading)) {
+  // Sensor builds are not counted as records, and the fleet has an estimate without them.
+  if (module.provides !== 'sensorBuilds' && isUnreadable(reading)) {
     const sent = `${module.label} sent ${counted(reading.rejected, 'record')}`;
     throw new UpstreamError('bad-response', `${sent}, and none could be read`);
   }
