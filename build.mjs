@@ -78,6 +78,8 @@ const steps = {
         'lib',
         'services/client',
         'app.json',
+        'metro.config.js',
+        'babel.config.js',
         'package-lock.json',
       ],
       'Building the app (about a minute the first time)…',
