@@ -16,6 +16,7 @@ create table impact_cursors (
   rules text not null default '',
   software_id bigint not null default 0,
   inventory_revision bigint not null default 0,
+  checked_inventory bigint not null default 0,
   inventoried_assets integer not null default 0,
   checked_at timestamptz
 );

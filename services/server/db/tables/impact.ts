@@ -33,6 +33,8 @@ export type ImpactTables = {
     /** The last software row that was resolved. */
     software_id: Generated<number>;
     inventory_revision: Generated<number>;
+    /** `inventory_revision` as it was at `checked_at`. */
+    checked_inventory: Generated<number>;
     /** Assets with a list of installed programs, as of `inventory_revision`. */
     inventoried_assets: Generated<number>;
     checked_at: Date | null;

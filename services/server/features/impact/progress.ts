@@ -10,6 +10,7 @@ export type Progress = {
   softwareId: number;
   hasSoftware: boolean;
   hasNewSoftware: boolean;
+  inventoryRevision: number;
   inventoryChanged: boolean;
   hasRecounts: boolean;
   inventoriedAssets: number;
@@ -21,14 +22,16 @@ export async function readProgress(tx: OrgTx): Promise<Progress> {
   const { rows } = await sql<Progress>`
     select coalesce(cursors.revision, 0) as revision, latest.revision as "latestRevision",
       resolved.id as "softwareId", newest.id > 0 as "hasSoftware", newest.id > resolved.id as "hasNewSoftware",
-      coalesce((select revision from inventory_revisions where org_id = ${orgId}), 0)
-        <> coalesce(cursors.inventory_revision, 0) as "inventoryChanged",
+      inventory.revision as "inventoryRevision",
+      inventory.revision <> coalesce(cursors.inventory_revision, 0) as "inventoryChanged",
       exists(select from pending_recounts where org_id = ${orgId}) as "hasRecounts",
       coalesce(cursors.inventoried_assets, 0) as "inventoriedAssets", cursors.checked_at as "checkedAt"
     from intel_revision latest
     left join impact_cursors cursors on cursors.org_id = ${orgId}
     cross join lateral (
       select case when cursors.rules = ${RULES} then cursors.software_id else 0 end as id) resolved
+    cross join (select coalesce(max(revision), 0) as revision
+      from inventory_revisions where org_id = ${orgId}) inventory
     cross join (select coalesce(max(id), 0) as id from software where org_id = ${orgId}) newest`.execute(
     tx.db,
   );

@@ -5,7 +5,7 @@ import { retier } from '../findings/retier';
 import { currentRevision } from '../intel/read';
 import { alertAnnouncements, alertMatches, hasAlertsWaiting } from '../notifications/alerts';
 import { chunksOf } from '../sync/chunks';
-import { wakeDueSyncs } from '../sync/schedule';
+
 import {
   expiredZeroDays,
   namedSince,
@@ -24,6 +24,12 @@ const BATCHES = {
   server: { cves: 100, software: 2_000, tiers: 5_000, countedAssets: 50_000 },
 };
 const MOST_RECOUNTS_AT_ONCE = 50;
+
+/**
+ * A key beside the organizations', which starts the syncs that ask tools about newly watched CVEs.
+ * It queues behind them all, so that one organization's sync does not delay another's alert.
+ */
+export const ASK_TOOLS = 'ask-tools';
 
 /** The CVEs that wait to be counted again. Current zero-days are the urgent ones. */
 type Recounts = 'urgent' | 'others' | 'none';
@@ -156,9 +162,13 @@ export async function reconcileOrg(
   await step(async (tx) => {
     await alertAnnouncements(ctx, tx, progress.revision);
     await alertMatches(ctx, tx);
-    await saveProgress(tx, { revision: progress.latestRevision, checked_at: ctx.now() });
+    await saveProgress(tx, {
+      revision: progress.latestRevision,
+      checked_inventory: progress.inventoryRevision,
+      checked_at: ctx.now(),
+    });
   });
   if (left !== 'none') await ctx.queue.wake('reconcile', [orgId]);
   if (ctx.mailer) await ctx.queue.wake('deliver', [orgId]);
-  if (progress.revision < progress.latestRevision) await wakeDueSyncs(ctx, orgId);
+  if (progress.revision < progress.latestRevision) await ctx.queue.wake('reconcile', [ASK_TOOLS]);
 }

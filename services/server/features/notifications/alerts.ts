@@ -6,7 +6,7 @@ import { isCurrent, isWatched } from '../impact/evidence';
 import { readProgress } from '../impact/progress';
 import { orgProfile } from '../orgs/directory';
 import { sendCveAlerts } from './cve-alerts';
-import { readExposure } from './exposure';
+import { readExposure, readGaps } from './exposure';
 import { firstSyncMessage } from './messages';
 import { claim, sendToMembers } from './send';
 
@@ -46,17 +46,23 @@ async function firstSyncs({ db, orgId }: OrgTx): Promise<FirstSync[]> {
   return rows;
 }
 
-/** `history`: it became a match only because a source loaded its past, which alerts nobody. */
+/**
+ * `history`: it became a match only because a source loaded its past, which alerts nobody. One that
+ * a new finding or a changed inventory may have caused is never history.
+ */
 type Unalerted = { id: string; announcedAt: Date | null; history: boolean };
 
 async function unalertedMatches({ db, orgId }: OrgTx, now: Date): Promise<Unalerted[]> {
   const { rows } = await sql<Unalerted>`
     select cves.id, news.at as "announcedAt",
-      news.at is null and cves.revision > seen.revision and cves.live_revision <= seen.revision as history
+      coalesce(news.at is null and cves.revision > seen.revision and cves.live_revision <= seen.revision
+        and (matches.confirmed_at < seen.checked_at or (matches.confidence <> 'confirmed'
+          and seen.checked_inventory = (select revision from inventory_revisions where org_id = ${orgId}))
+        ), false) as history
     from cves
     join org_cve_matches matches on matches.org_id = ${orgId} and matches.cve_id = cves.id
     left join cve_announcements news on news.cve_id = cves.id and news.kind = 'zero_day'
-    cross join (select coalesce(max(revision), 0) as revision from impact_cursors where org_id = ${orgId}) seen
+    left join impact_cursors seen on seen.org_id = ${orgId}
     where ${isWatched} and ${isCurrent(now)} and not exists(select from sent_alerts
       where org_id = ${orgId} and kind = 'zero_day_match' and subject = cves.id)`.execute(db);
   return rows;
@@ -78,7 +84,7 @@ async function summarizeFirstSyncs(ctx: Context, tx: OrgTx): Promise<FirstSync[]
   await claim(tx, 'zero_day_match', exposure.currentZeroDays, ctx.now());
   for (const { tool, subject } of first) {
     if (subject && (await claim(tx, 'first_sync', [subject], ctx.now())).length > 0)
-      await sendToMembers(ctx, tx, firstSyncMessage(tool, exposure));
+      await sendToMembers(ctx, tx, firstSyncMessage(tool, exposure, await readGaps(tx, ctx.now())));
   }
   return first.filter(({ subject }) => !subject);
 }

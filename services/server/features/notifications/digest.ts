@@ -5,7 +5,7 @@ import { isCurrent, isWatched } from '../impact/evidence';
 import { connectedTools } from '../integrations/state';
 import { orgProfile } from '../orgs/directory';
 import { lastDigestWeek, type DigestWeek } from './digest-time';
-import { readExposure } from './exposure';
+import { readExposure, readGaps } from './exposure';
 import { digestMessage, type Week } from './messages';
 import { claim, sendToMembers } from './send';
 
@@ -41,7 +41,9 @@ async function environmentOf(
       array(select cves.id from org_cve_matches join cves on cves.id = cve_id where org_id = ${orgId}
         order by ${isCurrent(now)} desc, score desc, cves.id limit ${CVES_NAMED}) as first
     from flaws where org_id = ${orgId}`.execute(tx.db);
-  return rows[0] ? { ...rows[0], ...(await readExposure(tx, now)) } : null;
+  return rows[0]
+    ? { ...rows[0], ...(await readExposure(tx, now)), gaps: await readGaps(tx, now) }
+    : null;
 }
 
 export async function sendDigest(ctx: Context, orgId: string): Promise<void> {

@@ -58,11 +58,11 @@ function exposureInWords({ cves, kev, currentZeroDays }: Exposure): string {
   );
 }
 
-export function firstSyncMessage(tool: Tool, exposure: Exposure): Message {
+export function firstSyncMessage(tool: Tool, exposure: Exposure, gaps: string[]): Message {
   return {
     kind: 'first_sync',
     title: `${TOOL_LABELS[tool].vendor} finished its first sync`,
-    body: exposureInWords(exposure),
+    body: [...gaps, exposureInWords(exposure)].join('\n'),
     cveIds: exposure.currentZeroDays,
   };
 }
@@ -73,7 +73,9 @@ export type Week = {
   zeroDays: number;
   kevAdded: number;
   /** Null when no tool is connected. */
-  environment: (Exposure & { newMatches: number; p0: number; p1: number; first: string[] }) | null;
+  environment:
+    | (Exposure & { newMatches: number; p0: number; p1: number; first: string[]; gaps: string[] })
+    | null;
 };
 
 export function digestMessage({ endedOn, zeroDays, kevAdded, environment }: Week): Message {
@@ -82,8 +84,9 @@ export function digestMessage({ endedOn, zeroDays, kevAdded, environment }: Week
   ];
   if (!environment) lines.push('No tool is connected, so your assets were not checked.');
   else {
-    const { newMatches, p0, p1, first } = environment;
+    const { newMatches, p0, p1, first, gaps } = environment;
     lines.push(
+      ...gaps,
       `${exposureInWords(environment)} New this week: ${newMatches.toLocaleString('en')}.`,
       `Open findings: ${p0.toLocaleString('en')} at P0 and ${p1.toLocaleString('en')} at P1.`,
     );

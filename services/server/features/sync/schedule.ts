@@ -39,11 +39,6 @@ export async function dueSyncs(ctx: Context, orgIds?: string[]): Promise<string[
     .map((row) => syncKey(row.org_id, row.tool));
 }
 
-/** For when CVEs have changed, so that a tool is asked at once for one that entered the watchlist. */
-export async function wakeDueSyncs(ctx: Context, orgId: string): Promise<void> {
-  await ctx.queue.wake('sync', await dueSyncs(ctx, [orgId]));
-}
-
 /** Makes the organization's enabled integrations due. Wake them after the commit. */
 export async function requestSyncs(tx: OrgTx): Promise<Tool[]> {
   await lockFindings(tx);
