@@ -7,6 +7,8 @@ import { setPageTitle } from '@/services/client/page-title';
 /** How far below the top of the window the screens begin. */
 export const TopOffset = createContext(0);
 
+const COVERED = { inert: true, style: { flex: 1, visibility: 'hidden' } };
+
 /** What every screen is: a titled landmark that makes room for the keyboard. */
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const { tw } = useTheme();
@@ -15,10 +17,10 @@ export function Page({ title, children }: { title: string; children: ReactNode }
   useEffect(() => {
     if (focused) setPageTitle(title);
   }, [focused, title]);
-  // A browser would let the Tab key reach a screen that lies under another.
-  const covered: object = Platform.OS === 'web' ? { inert: !focused } : {};
+  // A browser would paint a screen that lies under another, and let the Tab key reach it.
+  const covered: object = Platform.OS === 'web' && !focused ? COVERED : {};
   return (
-    <View role="main" {...covered} style={tw('flex-1 bg-canvas')}>
+    <View role="main" style={tw('flex-1 bg-canvas')} {...covered}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={tw('flex-1')}>
         {children}
       </KeyboardAvoidingView>
