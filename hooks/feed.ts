@@ -6,10 +6,10 @@ import { MINUTE, SECOND } from '@/lib/domain/time';
 import type { FeedFilter } from './feed-filter';
 import { useOrgQuery } from './org-query';
 import { usePagedQuery, type PagedQuery } from './paged-query';
-import { useRereadOn } from './reread';
+import { queriesOf, useRereadOn } from './reread';
 
 const WHILE_LOADING = 3 * SECOND;
-const LIST = [listCves];
+const LIST = queriesOf(listCves);
 
 export function useFeed({ group, days, q }: FeedFilter): PagedQuery<Page<Cve>> {
   return usePagedQuery(

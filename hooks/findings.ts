@@ -20,6 +20,7 @@ import {
 } from '@/lib/contract/findings';
 import { counted } from '@/lib/domain/counted';
 import { MINUTE } from '@/lib/domain/time';
+import type { Tool } from '@/lib/domain/vocabulary';
 import { download, type Download } from '@/services/client/api';
 import type { FindingQuery } from './finding-filter';
 import { useOrg } from './org';
@@ -46,6 +47,10 @@ export function useFindingCounts(
   enabled: boolean,
 ): UseQueryResult<FindingCounts> {
   return useOrgQuery(countFindings, { query }, { keep: !query.q, keepPrevious: true, enabled });
+}
+
+export function useCveFindingCounts(cveId: string, tool: Tool): UseQueryResult<FindingCounts> {
+  return useOrgQuery(countFindings, { query: { tool, group: cveId, defaults: 'off' } });
 }
 
 /** Whether a list of findings is being read again, so that an empty one is not yet an answer. */

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@/lib/contract/common';
 import { getCve } from '@/lib/contract/cve-detail';
+import { countFindings } from '@/lib/contract/findings';
 import {
   getImpactSummary,
   getVerdict,
@@ -14,11 +15,11 @@ import {
 import { MINUTE, SECOND } from '@/lib/domain/time';
 import { useOrgQuery } from './org-query';
 import { usePagedQuery, type PagedQuery } from './paged-query';
-import { useRereadOn } from './reread';
+import { queriesOf, useRereadOn } from './reread';
 
 const WHILE_CHECKING = 2 * SECOND;
-const FOLLOW_VERDICT = [getCve, listCveAssets];
-const FOLLOW_SUMMARY = [listImpact];
+const FOLLOW_VERDICT = queriesOf(getCve, listCveAssets, countFindings);
+const FOLLOW_SUMMARY = queriesOf(listImpact);
 
 /** Not kept on the device: an old "No match" must not be read as today's. */
 export function useVerdict(cveId: string): UseQueryResult<Verdict> {

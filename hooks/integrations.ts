@@ -1,5 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useLayoutEffect, useRef } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@/lib/contract/common';
 import {
   enableIntegration,
@@ -13,8 +12,10 @@ import {
   type ToolStatus,
 } from '@/lib/contract/integrations';
 import { MINUTE, SECOND } from '@/lib/domain/time';
+import type { Tool } from '@/lib/domain/vocabulary';
 import { useOrgMutation, type OrgMutation } from './org-mutation';
 import { useOrgQuery } from './org-query';
+import { queriesExcept, useRereadOn } from './reread';
 
 /** The server gives a tool 20 seconds to answer a test. */
 export const TEST_TIMEOUT_MS = 40 * SECOND;
@@ -24,27 +25,29 @@ function pollMs(page: Page<ToolStatus & Partial<Integration>> | undefined): numb
   return page?.items.some(({ syncAllowedAt }) => syncAllowedAt) ? 15 * SECOND : MINUTE;
 }
 
+const EVERYTHING_ELSE = queriesExcept(listToolStatuses, listIntegrations);
+
 /** Reads everything else again whenever a sync has moved on, or a tool's health has changed. */
 function useFollowSyncs(tools: ToolStatus[] | undefined): void {
-  const client = useQueryClient();
-  const stage = tools
-    ?.map(({ status, stale, lastSyncAt, progress }) => [status, stale, lastSyncAt, progress?.step])
-    .join();
-  const seen = useRef(stage);
-  // Before the paint, so that "synced" is never shown beside a list from before the sync.
-  useLayoutEffect(() => {
-    if (seen.current !== undefined && seen.current !== stage) {
-      const own: unknown[] = [listToolStatuses.path, listIntegrations.path];
-      void client.invalidateQueries({ predicate: ({ queryKey }) => !own.includes(queryKey[0]) });
-    }
-    seen.current = stage;
-  }, [client, stage]);
+  useRereadOn(
+    tools?.map(({ status, stale, lastSyncAt, progress }) => [
+      status,
+      stale,
+      lastSyncAt,
+      progress?.step,
+    ]),
+    EVERYTHING_ELSE,
+  );
 }
 
 export function useToolStatuses(): UseQueryResult<Page<ToolStatus>> {
   const query = useOrgQuery(listToolStatuses, {}, { keep: true, staleTime: 0, pollMs });
   useFollowSyncs(query.data?.items);
   return query;
+}
+
+export function connectedTools({ items }: Page<ToolStatus>): Tool[] {
+  return items.filter(({ status }) => status !== 'unconfigured').map(({ tool }) => tool);
 }
 
 /** For Admins only. */

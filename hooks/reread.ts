@@ -1,20 +1,30 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useLayoutEffect, useRef } from 'react';
 import type { Route } from '@/lib/contract/route';
-import { routeKey } from './org-query';
+
+type Which = (query: Query) => boolean;
+
+export function queriesOf(...routes: Route[]): Which {
+  return ({ queryKey }) => routes.some(({ path }) => path === queryKey[0]);
+}
+
+export function queriesExcept(...routes: Route[]): Which {
+  return (query) => !queriesOf(...routes)(query);
+}
 
 /**
- * Reads `routes` again whenever `sign` changes, so that one small polled reply keeps the lists
- * beside it in step. `routes` must be a constant.
+ * Reads some queries again whenever `sign` changes, so that one small polled reply keeps the lists
+ * beside it in step.
  */
-export function useRereadOn(sign: unknown, routes: readonly Route[]): void {
+export function useRereadOn(sign: unknown, predicate: Which): void {
   const client = useQueryClient();
   const current = JSON.stringify(sign) as string | undefined;
   const seen = useRef(current);
+  // Before the paint, so that "synced" is never shown beside a list from before the sync.
   useLayoutEffect(() => {
     if (seen.current !== undefined && seen.current !== current) {
-      for (const route of routes) void client.invalidateQueries({ queryKey: routeKey(route) });
+      void client.invalidateQueries({ predicate });
     }
     seen.current = current;
-  }, [client, current, routes]);
+  }, [client, current, predicate]);
 }

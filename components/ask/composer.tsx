@@ -27,11 +27,13 @@ export function Composer({
   draft,
   setDraft,
 }: Draft & { conversation: Conversation }): ReactNode {
-  const { ask, busy, refusal } = conversation;
+  const { ask, busy, refusal, turns } = conversation;
   const { tw } = useTheme();
   const offline = useOffline();
   const { data: question, error } = questionText.safeParse(draft);
   const hasText = draft.trim() !== '';
+  // All three show at the start; afterwards the replies need the room.
+  const wrap = turns.length === 0;
   const blocked = busy || offline;
 
   function send(): void {
@@ -43,8 +45,8 @@ export function Composer({
     <>
       <DiscardGuard when={hasText} />
       <FailureBanner error={refusal} />
-      <View style={tw('-mx-4 -mt-1')}>
-        <ChipRow label="Suggested questions">
+      <View style={tw('-mt-1', !wrap && '-mx-4')}>
+        <ChipRow wrap={wrap} label="Suggested questions">
           {SUGGESTED_PROMPTS.map(({ label, message }) => (
             <Chip key={label} label={label} disabled={blocked} onPress={() => ask(message)} />
           ))}

@@ -13,7 +13,7 @@ export function AssetsScreen(): ReactNode {
       <PagedList
         query={assets}
         keyOf={({ assetId }) => assetId}
-        renderItem={(asset) => <AssetRow asset={asset} />}
+        renderItem={(asset) => <AssetRow cveId={id} asset={asset} />}
         empty={
           <EmptyState icon="server" title="No match so far">
             <Button label="See what was checked" href={`/cve/${id}`} />

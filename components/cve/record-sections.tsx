@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ExternalLink, Fact, Section, Text } from '@/components/ui';
+import { ExternalLink, Fact, FirstFew, Section, Text } from '@/components/ui';
 import type { CveDetail } from '@/lib/contract/cve-detail';
-import { FirstFew } from './first-few';
-
-const withoutScheme = (url: string) => url.replace(/^https?:\/\/(www\.)?/, '');
+import { isRemedy, ReferenceLink } from './reference-link';
 
 function Vectors({ cve: { cvssMetrics, vectorInWords, cwes } }: { cve: CveDetail }): ReactNode {
   if (cvssMetrics.length + cwes.length === 0) return null;
@@ -33,7 +31,8 @@ function Vectors({ cve: { cvssMetrics, vectorInWords, cwes } }: { cve: CveDetail
 
 /** The record itself: vectors, products, sources and references. */
 export function RecordSections({ cve }: { cve: CveDetail }): ReactNode {
-  const { affected, sources, references } = cve;
+  const { affected, sources } = cve;
+  const references = [...cve.references].sort((a, b) => Number(isRemedy(b)) - Number(isRemedy(a)));
   return (
     <>
       <Vectors cve={cve} />
@@ -64,13 +63,8 @@ export function RecordSections({ cve }: { cve: CveDetail }): ReactNode {
         <Section padded title="References">
           <View>
             <FirstFew>
-              {references.map(({ url, tags }, index) => (
-                <ExternalLink
-                  key={index}
-                  url={url}
-                  label={withoutScheme(url)}
-                  detail={tags.join(', ')}
-                />
+              {references.map((reference) => (
+                <ReferenceLink key={reference.url} {...reference} />
               ))}
             </FirstFew>
           </View>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDate, formatTime, Section, Text, useTheme } from '@/components/ui';
+import { FirstFew, formatDate, formatTime, Section, Text, useTheme } from '@/components/ui';
 import type { CveDetail } from '@/lib/contract/cve-detail';
-import { FirstFew } from './first-few';
 
 const REPORTS: Partial<Record<CveDetail['timeline'][number]['kind'], string>> = {
   zero_day: 'Zero-day reported: ',

@@ -19,8 +19,12 @@ import {
 import { useCveAssets } from '@/hooks/impact';
 import type { QueryState } from '@/hooks/query-state';
 import type { Cve } from '@/lib/contract/cves';
-import { IMPACT_ASSETS_SHOWN, type Verdict } from '@/lib/contract/impact';
+import type { Verdict } from '@/lib/contract/impact';
 import { failureText } from '@/services/client/failure';
+import { FindingsRows } from './findings-rows';
+
+/** Few enough that the score and the fix begin on the first screen. */
+const ASSETS_SHOWN = 3;
 
 const ICONS: Record<Verdict['state'], IconName> = {
   matched: 'alert-fill',
@@ -32,12 +36,14 @@ const ICONS: Record<Verdict['state'], IconName> = {
 };
 
 function FirstAssets({ cveId, total }: { cveId: string; total: number }): ReactNode {
-  const { items, hasMore, error } = useCveAssets(cveId, IMPACT_ASSETS_SHOWN);
+  // One more takes the same room as the row that would lead to it.
+  const limit = total === ASSETS_SHOWN + 1 ? total : ASSETS_SHOWN;
+  const { items, hasMore, error } = useCveAssets(cveId, limit);
   return (
     <>
       {items.map((asset, index) => (
         <View key={asset.assetId}>
-          <AssetRow asset={asset} />
+          <AssetRow cveId={cveId} asset={asset} />
           {(hasMore || index < items.length - 1) && <Divider />}
         </View>
       ))}
@@ -77,13 +83,22 @@ export function VerdictSection({
     <Section>
       <View role="status" style={tw('flex-row items-center gap-3 px-4 py-3', matched && 'bg-ink')}>
         <Icon name={ICONS[state]} size={18} color={color} />
-        <Text variant="heading" color={color} style={tw('flex-1')}>
-          {headline}
-          {checkedAt ? <Text color={color}>, checked {formatWhen(checkedAt)}</Text> : null}
-        </Text>
+        <View style={tw('flex-1')}>
+          <Text variant="heading" color={color}>
+            {headline}
+          </Text>
+          {checkedAt ? (
+            <Text variant="small" color={color}>
+              Checked {formatWhen(checkedAt)}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {assetCount + possibleCount > 0 && (
-        <FirstAssets cveId={cve.id} total={assetCount + possibleCount} />
+        <View>
+          <FirstAssets cveId={cve.id} total={assetCount + possibleCount} />
+          {verdict.confidence === 'confirmed' && <FindingsRows cveId={cve.id} />}
+        </View>
       )}
       {gaps.length > 0 && (
         <View style={tw('gap-1.5 px-4 py-3')}>

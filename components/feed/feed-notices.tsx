@@ -2,15 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { integrationHref } from '@/components/integrations/connect-button';
 import { Banner, formatDate, Progress, useTheme } from '@/components/ui';
-import { useToolStatuses } from '@/hooks/integrations';
+import { connectedTools } from '@/hooks/integrations';
 import { useCan } from '@/hooks/org';
+import type { Page } from '@/lib/contract/common';
 import type { FeedSummary } from '@/lib/contract/cves';
+import type { ToolStatus } from '@/lib/contract/integrations';
 import type { SourceStatus } from '@/lib/contract/sources';
 import { TOOL_LABELS } from '@/lib/domain/vocabulary';
 
-function trouble({ name, status, newestAt }: SourceStatus): string {
+/** Only NVD, KEV and EPSS warn here, and each is known by its initials. */
+function trouble({ id, status, newestAt }: SourceStatus): string {
+  const name = id.toUpperCase();
   if (status === 'failing') return `${name} could not be read.`;
-  return `${name} has had nothing new${newestAt ? ` since ${formatDate(newestAt)}` : ''}.`;
+  return `${name}: nothing new${newestAt ? ` since ${formatDate(newestAt)}` : ''}.`;
 }
 
 /** What the public sources have not delivered. */
@@ -41,11 +45,9 @@ export function SourceNotices({ summary }: { summary: FeedSummary }): ReactNode 
 }
 
 /** Why a card without the badge may still touch the organization. */
-export function ToolNotice(): ReactNode {
+export function ToolNotice({ tools }: { tools: Page<ToolStatus> }): ReactNode {
   const admin = useCan('admin');
-  const tools = useToolStatuses().data?.items;
-  if (!tools) return null;
-  if (tools.every(({ status }) => status === 'unconfigured')) {
+  if (connectedTools(tools).length === 0) {
     return (
       <Banner
         flush
@@ -56,7 +58,7 @@ export function ToolNotice(): ReactNode {
       />
     );
   }
-  const stale = tools
+  const stale = tools.items
     .filter((tool) => tool.stale || tool.status === 'failing')
     .map(({ tool }) => TOOL_LABELS[tool].vendor);
   return (

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { useFeed, useFeedSummary } from '@/hooks/feed';
 import { useFeedFilter } from '@/hooks/feed-filter';
+import { connectedTools, useToolStatuses } from '@/hooks/integrations';
 import { useLastVisit } from '@/hooks/last-visit';
 import { GROUP_LABELS, GROUPS } from '@/lib/domain/groups';
 import { ActNow } from './act-now';
@@ -27,6 +28,8 @@ export function FeedScreen(): ReactNode {
   const [filter, change] = useFeedFilter();
   const feed = useFeed(filter);
   const { data: summary, refetch: refetchSummary } = useFeedSummary(filter.days);
+  const tools = useToolStatuses().data;
+  const unchecked = tools !== undefined && connectedTools(tools).length === 0;
   const lastVisit = useLastVisit(summary?.asOf);
   const [searchOpened, setSearchOpened] = useState(false);
   const searching = filter.q.trim() !== '';
@@ -47,7 +50,7 @@ export function FeedScreen(): ReactNode {
     <View>
       <WindowBar filter={filter} summary={summary} onChange={(window) => change({ window })} />
       {summary && <SourceNotices summary={summary} />}
-      <ToolNotice />
+      {tools && <ToolNotice tools={tools} />}
       {summary && !searching && <ActNow cves={summary.actNow} />}
       {summary && !searching && filter.group === 'zero_day' && (
         <UnnamedReports reports={summary.reportedWithoutCve} />
@@ -74,7 +77,10 @@ export function FeedScreen(): ReactNode {
           <Chip
             key={group}
             label={GROUP_LABELS[group]}
-            count={searching ? null : summary?.counts[group]}
+            // With no tool connected, a 0 would read as an answer.
+            count={
+              searching || (unchecked && group === 'environment') ? null : summary?.counts[group]
+            }
             selected={group === filter.group}
             onPress={() => change({ group })}
           />
@@ -89,7 +95,7 @@ export function FeedScreen(): ReactNode {
         )}
         extraData={lastVisit}
         header={header}
-        empty={<NoCves filter={filter} summary={summary} onChange={change} />}
+        empty={<NoCves filter={filter} summary={summary} unchecked={unchecked} onChange={change} />}
         onRefresh={refetchSummary}
       />
     </Screen>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NotConnected } from '@/components/integrations/connect-button';
 import { Button, EmptyState } from '@/components/ui';
 import type { FeedFilter } from '@/hooks/feed-filter';
 import type { FeedSummary } from '@/lib/contract/cves';
@@ -7,11 +8,18 @@ import { GROUP_LABELS } from '@/lib/domain/groups';
 type Props = {
   filter: FeedFilter;
   summary: FeedSummary | undefined;
+  /** No tool is connected. */
+  unchecked: boolean;
   onChange: (change: Partial<FeedFilter>) => void;
 };
 
 /** Why the list is empty. It never reads as "all clear". */
-export function NoCves({ filter: { group, days, q }, summary, onChange }: Props): ReactNode {
+export function NoCves({
+  filter: { group, days, q },
+  summary,
+  unchecked,
+  onChange,
+}: Props): ReactNode {
   if (summary?.counts.all === 0) {
     const failure = summary.warnings.find(({ error }) => error)?.error;
     return (
@@ -24,6 +32,7 @@ export function NoCves({ filter: { group, days, q }, summary, onChange }: Props)
       </EmptyState>
     );
   }
+  if (group === 'environment' && unchecked) return <NotConnected />;
   if (q.trim()) {
     return (
       <EmptyState

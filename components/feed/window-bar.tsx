@@ -36,8 +36,12 @@ export function WindowBar({ filter, summary, onChange }: Props): ReactNode {
             onChange={onChange}
           />
         )}
-        <Touchable href="/feed-sources" style={tw('-mr-2 justify-center rounded-lg px-2')}>
-          <Text variant="small" color="link">
+        <Touchable
+          dims
+          href="/feed-sources"
+          style={tw('-mr-2 min-w-18 flex-1 justify-center rounded-lg px-2')}
+        >
+          <Text variant="small" color="link" style={tw('text-right')}>
             {summary?.updatedAt ? `Updated ${formatWhen(summary.updatedAt)}` : 'Sources'}
           </Text>
         </Touchable>

@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ASSETS, LABELS } from '@/components/findings/labels';
+import { cveFindingsHref } from '@/components/findings/links';
 import { HostFacts } from '@/components/fleet/host-facts';
 import {
-  Button,
   ExternalLink,
   Fact,
   formatWhen,
   Row,
   Section,
   Text,
+  useFirstFew,
   useTheme,
 } from '@/components/ui';
 import type { FindingDetail } from '@/lib/contract/findings';
@@ -43,22 +44,16 @@ export function Remedy({ finding: { kind, details, tool } }: Props): ReactNode {
 }
 
 export function Cves({ finding: { cveId, cveIds, tool } }: Props): ReactNode {
-  const [all, setAll] = useState(false);
+  const ids = [...new Set([cveId ?? [], cveIds].flat())];
+  const [shown, showAll] = useFirstFew(ids, CVES_AT_FIRST);
   if (!cveId) return null;
-  const ids = [...new Set([cveId, ...cveIds])];
-  const shown = all ? ids : ids.slice(0, CVES_AT_FIRST);
   return (
     <Section title={ids.length > 1 ? 'CVEs, worst first' : 'CVE'}>
       {shown.map((id) => (
         <Row key={id} title={id} href={`/cve/${id}`} />
       ))}
-      {shown.length < ids.length && (
-        <Button variant="plain" label={`Show all ${ids.length}`} onPress={() => setAll(true)} />
-      )}
-      <Row
-        title="Every asset with this finding"
-        href={{ pathname: '/finding/group/[key]', params: { key: cveId, tool, defaults: 'off' } }}
-      />
+      {showAll}
+      <Row title="Every asset with this finding" href={cveFindingsHref(cveId, tool)} />
     </Section>
   );
 }

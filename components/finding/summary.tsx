@@ -29,6 +29,7 @@ export function Summary({ finding }: { finding: FindingDetail }): ReactNode {
   return (
     <Card>
       <View style={tw('flex-row items-start gap-3')}>
+        <ScoreBadge score={finding.score} />
         <View style={tw('flex-1 gap-0.5')}>
           <Text selectable variant="heading" level={2}>
             {finding.title}
@@ -37,7 +38,6 @@ export function Summary({ finding }: { finding: FindingDetail }): ReactNode {
             {finding.assetName}
           </Text>
         </View>
-        <ScoreBadge score={finding.score} />
       </View>
       <View style={tw('flex-row flex-wrap gap-1.5')}>
         <StatusBadge {...finding} />

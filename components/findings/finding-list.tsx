@@ -57,7 +57,7 @@ export function FindingList({ listing, rows, lead, aside }: Props): ReactNode {
           </Text>
         )
       }
-      empty={<NoFindings listing={listing} />}
+      empty={<NoFindings listing={listing} isOld={rows.error !== null} />}
     />
   );
 }

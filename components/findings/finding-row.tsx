@@ -54,7 +54,7 @@ function Layout({ rated, href, title, icon, where, aside, children }: LayoutProp
     ? null
     : rated.cveId;
   return (
-    <Touchable href={href} style={{ ...tw('flex-row gap-3 px-4 py-2.5'), outlineOffset: -2 }}>
+    <Touchable href={href} flush style={tw('flex-row gap-3 px-4 py-2.5')}>
       <View>
         <TierBadge tier={rated.tier} />
       </View>
@@ -89,13 +89,14 @@ function Layout({ rated, href, title, icon, where, aside, children }: LayoutProp
 export function FindingRow(props: { finding: Finding; inGroup?: boolean }): ReactNode {
   const { finding, inGroup } = props;
   const asset = ASSETS[finding.assetType];
+  const withoutCve = finding.title.replace(/^CVE-[\d-]+ (in|-) /, '');
   return (
     <Layout
       rated={finding}
       href={`/finding/${finding.id}`}
       title={inGroup ? finding.assetName : finding.title}
       icon={asset.icon}
-      where={inGroup ? finding.title : finding.assetName}
+      where={inGroup ? withoutCve : finding.assetName}
       aside={formatDate(finding.firstSeen)}
     >
       {finding.status !== 'open' && <StatusBadge {...finding} />}

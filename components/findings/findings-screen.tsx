@@ -8,7 +8,7 @@ import { Screen } from '@/components/shell/screen';
 import { formatWhen, QueryView, Segments, SwitchRow, Text, useTheme } from '@/components/ui';
 import { readFilter, useSetParams, writeFilter } from '@/hooks/finding-filter';
 import { useFindingGroups, useFindings } from '@/hooks/findings';
-import { useToolStatuses } from '@/hooks/integrations';
+import { connectedTools, useToolStatuses } from '@/hooks/integrations';
 import { useCan } from '@/hooks/org';
 import type { ToolStatus } from '@/lib/contract/integrations';
 import { TOOL_LABELS, TOOLS, type Tool } from '@/lib/domain/vocabulary';
@@ -37,9 +37,7 @@ export function FindingsScreen(): ReactNode {
   const params = useLocalSearchParams<{ tool?: string; by?: string }>();
   const setParams = useSetParams();
   const tools = useToolStatuses();
-  const connected = (tools.data?.items ?? [])
-    .filter(({ status }) => status !== 'unconfigured')
-    .map(({ tool }) => tool);
+  const connected = tools.data ? connectedTools(tools.data) : [];
   const tool: Tool =
     TOOLS.find((name) => name === params.tool) ??
     (connected.includes('endpoint') ? 'endpoint' : (connected[0] ?? 'endpoint'));

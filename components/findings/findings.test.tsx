@@ -14,7 +14,7 @@ const FINDING = {
   ...{ cveId: 'CVE-2099-0001', tier: 'P3', score: 52, severity: 'medium', kev: true },
   ...{ exploitMaturity: 'mature', exploited: true, stale: false, status: 'open' },
   ...{ assetId: uuid(6), assetName: 'bastion-1', assetType: 'vm', resolution: null },
-  ...{ firstSeen: AT, lastSeen: AT },
+  ...{ orgId: anOrg().id, firstSeen: AT, lastSeen: AT },
 };
 
 /** Change the returned objects to change later replies. */
@@ -80,6 +80,17 @@ test('when a sync ends, its findings are read before anything is said of them', 
   answer();
   await screen.findByText('bastion-1');
   expect(screen.getByText('Exploited')).toBeOnTheScreen();
+});
+
+test('a list that could not be read again is no all clear', async () => {
+  const { tool } = serveCloud({ progress: PROGRESS, lastSyncAt: null });
+  await renderScreen(FindingsScreen, MEMBER);
+  await screen.findByText('Still syncing');
+
+  fakeApi.serve(listFindings, () => fakeApi.refuse('rate_limited', 'Too many requests'));
+  Object.assign(tool, { progress: null, lastSyncAt: AT });
+  await screen.findByText('Not fully checked', {}, { timeout: 5000 });
+  expect(screen.queryByText('No unresolved findings')).toBeNull();
 });
 
 test('Sync now says when it is next allowed, rounded up', async () => {

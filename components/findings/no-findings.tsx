@@ -5,13 +5,19 @@ import { TOOL_LABELS } from '@/lib/domain/vocabulary';
 import { scopeLimitOf } from './coverage';
 import type { Listing } from './listing';
 
+type Props = {
+  listing: Listing;
+  /** The list is from before a read that failed. */
+  isOld: boolean;
+};
+
 /** Why a list is empty. It says that there are no findings only when that is known. */
-export function NoFindings({ listing }: { listing: Listing }): ReactNode {
+export function NoFindings({ listing, isOld }: Props): ReactNode {
   const { status, filtering, isFiltered, isComplete, isCounted, counts } = listing;
   const { vendor } = TOOL_LABELS[filtering.subject.tool];
   if (useRereading()) return <Skeleton rows={3} />;
 
-  if (!isComplete || !status?.lastSyncAt) {
+  if (isOld || !isComplete || !status?.lastSyncAt) {
     return (
       <EmptyState
         icon={status?.progress ? 'hourglass' : 'question'}

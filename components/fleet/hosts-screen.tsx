@@ -26,10 +26,7 @@ function HostRow({ host }: { host: Host }): ReactNode {
   const { tw } = useTheme();
   const sensor = host.sensorVersion ? ` · sensor ${host.sensorVersion}` : '';
   return (
-    <Touchable
-      href={`/fleet/host/${host.id}`}
-      style={{ ...tw('gap-0.5 px-4 py-2.5'), outlineOffset: -2 }}
-    >
+    <Touchable href={`/fleet/host/${host.id}`} flush style={tw('gap-0.5 px-4 py-2.5')}>
       <View style={tw('flex-row items-baseline gap-3')}>
         <Text variant="strong" numberOfLines={2} style={tw('flex-1')}>
           {host.name}

@@ -1,14 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Badge,
-  Button,
   formatCount,
   plural,
   Row,
   Section,
   Text,
   Touchable,
+  useFirstFew,
   useTheme,
 } from '@/components/ui';
 import type { Fleet } from '@/lib/contract/fleet';
@@ -60,11 +60,10 @@ export function ByPlatform({ fleet }: { fleet: Fleet }): ReactNode {
 /** Outdated versions come first, since they are the ones to act on. */
 export function BySensorVersion({ fleet }: { fleet: Fleet }): ReactNode {
   const { tw } = useTheme();
-  const [all, setAll] = useState(false);
   const versions = [...fleet.bySensorVersion].sort(
     (a, b) => Number(b.outdated) - Number(a.outdated) || b.total - a.total,
   );
-  const shown = all ? versions : versions.slice(0, VERSIONS_AT_FIRST);
+  const [shown, showAll] = useFirstFew(versions, VERSIONS_AT_FIRST);
   return (
     <Section title="By sensor version">
       {shown.map(({ platform, version, total, outdated }) => (
@@ -81,13 +80,7 @@ export function BySensorVersion({ fleet }: { fleet: Fleet }): ReactNode {
           }
         />
       ))}
-      {shown.length < versions.length && (
-        <Button
-          variant="plain"
-          label={`Show all ${plural(versions.length, 'version')}`}
-          onPress={() => setAll(true)}
-        />
-      )}
+      {showAll}
     </Section>
   );
 }

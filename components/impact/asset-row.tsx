@@ -1,4 +1,6 @@
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { cveFindingsHref } from '@/components/findings/links';
 import { Badge, Row } from '@/components/ui';
 import type { MatchedAsset } from '@/lib/contract/impact';
 import { TOOL_LABELS, type Confidence } from '@/lib/domain/vocabulary';
@@ -10,11 +12,25 @@ export const CONFIDENCE_LABELS: Record<Confidence, string> = {
   possible: 'Possible',
 };
 
-export function AssetRow({ asset }: { asset: MatchedAsset }): ReactNode {
+/** Only a host has a screen of its own. */
+function hrefOf(
+  cveId: string,
+  { tool, assetId, assetName, confidence }: MatchedAsset,
+): Href | undefined {
+  if (tool === 'endpoint') return `/fleet/host/${assetId}`;
+  return confidence === 'confirmed' ? cveFindingsHref(cveId, tool, assetName) : undefined;
+}
+
+export function AssetRow({ cveId, asset }: { cveId: string; asset: MatchedAsset }): ReactNode {
   return (
     <Row
       title={asset.assetName}
-      detail={`${TOOL_LABELS[asset.tool].segment} · ${asset.reason}`}
+      detail={
+        asset.confidence === 'confirmed'
+          ? `Reported by ${TOOL_LABELS[asset.tool].vendor}`
+          : asset.reason
+      }
+      href={hrefOf(cveId, asset)}
       trailing={<Badge label={CONFIDENCE_LABELS[asset.confidence]} />}
     />
   );

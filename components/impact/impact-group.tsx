@@ -34,7 +34,8 @@ export function ImpactGroup({ item }: { item: ImpactItem }): ReactNode {
     <View style={tw(!more && 'pb-3')}>
       <Touchable
         href={`/cve/${cveId}`}
-        style={{ ...tw('flex-row items-start gap-3 px-4 pb-2 pt-3'), outlineOffset: -2 }}
+        flush
+        style={tw('flex-row items-start gap-3 px-4 pb-2 pt-3')}
       >
         <ScoreBadge score={score} />
         <View style={tw('flex-1')}>
@@ -59,10 +60,7 @@ export function ImpactGroup({ item }: { item: ImpactItem }): ReactNode {
         ))}
       </View>
       {more && (
-        <Touchable
-          href={`/cve/${cveId}/assets`}
-          style={{ ...tw('justify-center px-4'), outlineOffset: -2 }}
-        >
+        <Touchable href={`/cve/${cveId}/assets`} flush style={tw('justify-center px-4')}>
           <Text variant="label" color="link">
             All {formatCount(assetCount)} assets
           </Text>

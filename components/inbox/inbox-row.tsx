@@ -39,7 +39,8 @@ export function InboxRow({ item, onRead }: { item: InboxItem; onRead: () => void
       <Touchable
         role="link"
         onPress={() => open(item.cveId)}
-        style={{ ...tw('flex-row gap-3 px-4 pt-3', several ? 'pb-1' : 'pb-3'), outlineOffset: -2 }}
+        flush
+        style={tw('flex-row gap-3 px-4 pt-3', several ? 'pb-1' : 'pb-3')}
       >
         <View style={tw('w-5 pt-0.5')}>
           <Icon name={ICONS[kind]} color={read ? 'muted' : 'ink'} />
@@ -49,12 +50,12 @@ export function InboxRow({ item, onRead }: { item: InboxItem; onRead: () => void
           <Text variant="small" color="muted">
             {body}
           </Text>
-        </View>
-        <View style={tw('items-end gap-1')}>
-          <Text variant="small" color="muted">
-            {formatAge(createdAt)}
-          </Text>
-          {!read && <Badge label="Unread" tone="info" />}
+          <View style={tw('flex-row flex-wrap items-center gap-x-2 pt-0.5')}>
+            {!read && <Badge label="Unread" tone="info" />}
+            <Text variant="small" color="muted">
+              {formatAge(createdAt)}
+            </Text>
+          </View>
         </View>
       </Touchable>
       {several && (

@@ -40,7 +40,7 @@ export function Banner({ text, title, tone = 'neutral', icon, action, flush }: P
         <Touchable
           href={action.href}
           onPress={action.onPress}
-          style={tw('-mr-2 min-w-11 max-w-2/5 justify-center rounded-lg px-2')}
+          style={tw('-mr-2 min-w-11 max-w-1/2 justify-center rounded-lg px-2')}
         >
           <Text variant="label" color={colour} style={tw('underline')}>
             {action.label}

@@ -74,7 +74,12 @@ export function BarChart({ label, bars, height = 112 }: Props): ReactNode {
               style={tw(labelled ? 'flex-1 items-center px-0.5' : index > 0 && 'items-end')}
             >
               <Text variant={labelled ? 'heading' : 'label'}>{formatCount(bar.value)}</Text>
-              <Text variant="caption" color="muted" style={tw('text-center')}>
+              <Text
+                variant="caption"
+                color="muted"
+                style={tw('max-w-full text-center')}
+                maxFontSizeMultiplier={1.5}
+              >
                 {bar.label}
               </Text>
             </View>

@@ -7,15 +7,17 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { Touchable } from './touchable';
 
-type Props = { url: string; label: string; detail?: string | null };
+type Props = { url: string; label: string; detail?: string | null; oneLine?: boolean };
 
 /** A link out of the app. An address that is not http(s) is shown as plain text. */
-export function ExternalLink({ url, label, detail }: Props): ReactNode {
+export function ExternalLink({ url, label, detail, oneLine }: Props): ReactNode {
   const { tw } = useTheme();
   const opens = /^https?:\/\/\S+$/i.test(url);
   const words = (
     <View style={tw('shrink py-1')}>
-      <Text color={opens ? 'link' : 'ink'}>{label}</Text>
+      <Text color={opens ? 'link' : 'ink'} numberOfLines={oneLine ? 1 : undefined}>
+        {label}
+      </Text>
       {detail ? (
         <Text variant="small" color="muted">
           {detail}

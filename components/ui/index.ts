@@ -9,6 +9,7 @@ export { ConfirmDialog, DiscardGuard } from './confirm-dialog';
 export { AdminsOnly, EmptyState, ErrorState } from './empty-state';
 export { ExternalLink } from './external-link';
 export { Field, FormField, Labelled, VERBATIM } from './field';
+export { FirstFew, useFirstFew } from './first-few';
 export * from './format';
 export { Icon, type IconName } from './icon';
 export { PagedList } from './paged-list';

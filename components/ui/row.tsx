@@ -20,7 +20,7 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
 export function Row(props: Props): ReactNode {
   const { title, detail, icon, leading, trailing, danger, ...touch } = props;
   const { tw } = useTheme();
-  const style = { ...tw('min-h-12 flex-row items-center gap-3 px-4 py-3'), outlineOffset: -2 };
+  const style = tw('min-h-12 flex-row items-center gap-3 px-4 py-3');
   const content = (
     <>
       {leading ??
@@ -48,7 +48,7 @@ export function Row(props: Props): ReactNode {
     </>
   );
   return touch.href || touch.onPress ? (
-    <Touchable {...touch} style={style}>
+    <Touchable flush {...touch} style={style}>
       {content}
     </Touchable>
   ) : (

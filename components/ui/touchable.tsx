@@ -9,11 +9,13 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   style?: ViewStyle;
   /** Fades while pressed, for what has a ground of its own. Otherwise its ground darkens. */
   dims?: boolean;
+  /** Runs from edge to edge, so its focus ring is drawn inside it. */
+  flush?: boolean;
   children: ReactNode;
 };
 
 /** Anything that can be tapped: at least 44 points high, and visibly pressed. */
-export function Touchable({ href, style, dims, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ href, style, dims, flush, ...rest }: TouchableProps): ReactNode {
   const { tw } = useTheme();
   const [pressed, setPressed] = useState(false);
   const [hovered, setHovered] = useState(false);
@@ -27,7 +29,12 @@ export function Touchable({ href, style, dims, ...rest }: TouchableProps): React
       onHoverOut={() => setHovered(false)}
       {...rest}
       // Link accepts only a plain object as its child's style.
-      style={{ ...tw('min-h-11'), ...style, ...tw(rest.disabled ? 'opacity-50' : feedback) }}
+      style={{
+        ...tw('min-h-11'),
+        ...(flush && { outlineOffset: -2 }),
+        ...style,
+        ...tw(rest.disabled ? 'opacity-50' : feedback),
+      }}
     />
   );
   return href && !rest.disabled ? (
