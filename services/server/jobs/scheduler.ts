@@ -25,7 +25,6 @@ export async function startScheduler(ctx: Context, isWorker: boolean): Promise<S
   });
   boss.on('error', (err) => ctx.log.warn({ err }, 'The job queue could not reach the database'));
   await boss.start();
-  for (const name of [WAKE, TICK]) await boss.createQueue(name, { name, policy: 'short' });
 
   return {
     async wake(task, keys) {

@@ -1,19 +1,21 @@
 import PgBoss from 'pg-boss';
 import { APP_ROLE } from '../engine';
 
-/** pg-boss's own plan, without the transaction that it brings and the schema that exists by then. */
+/** pg-boss's own plan, without the transaction that it brings. */
 const jobTables = PgBoss.getConstructionPlans('pgboss').replace(
-  /^\s*(BEGIN;|COMMIT;|SET LOCAL .*|CREATE SCHEMA .*)$/gm,
+  /^\s*(BEGIN;|COMMIT;|SET LOCAL .*)$/gm,
   '',
 );
 
 export const platform = `
--- The application role owns the job tables, because each new queue adds a partition to them.
-create schema pgboss;
-grant usage, create on schema pgboss to ${APP_ROLE};
-set role ${APP_ROLE};
 ${jobTables}
-reset role;
+-- Queues are made here, because processes that make one at the same moment deadlock.
+-- The last is the one by which pg-boss runs its own schedules.
+select pgboss.create_queue('wake', '{"policy": "short"}');
+select pgboss.create_queue('tick', '{"policy": "short"}');
+select pgboss.create_queue('__pgboss__send-it', '{"policy": "standard"}');
+grant usage on schema pgboss to ${APP_ROLE};
+grant select, insert, update, delete on all tables in schema pgboss to ${APP_ROLE};
 
 create table leases (
   name text primary key,
