@@ -14,7 +14,8 @@ import { Listing } from './withdraw';
 
 const PRINT_EVERY = 15 * SECOND;
 const WAKE_EVERY = 10 * SECOND;
-const FIRST_VACUUM_AT = 5000;
+/** The numbers of records at which statistics are refreshed. In a run, the number then triples. */
+const VACUUM_AT = { inRun: 30_000, afterRun: 5000 };
 const MOST_LOGGED = 20;
 
 export function sourceIo({ http, now, config }: Context, signal: AbortSignal): SourceIo {
@@ -28,7 +29,7 @@ class Run {
   private revised = false;
   private printedAt = performance.now();
   private wokenAt = -Infinity;
-  private vacuumAt = FIRST_VACUUM_AT;
+  private vacuumAt = VACUUM_AT.inRun;
   private readonly listing: Listing;
 
   constructor(
@@ -137,5 +138,5 @@ export async function runSource(
     ended.abort();
     if (!shutdown.aborted) await run.wake();
   }
-  if (run.records >= FIRST_VACUUM_AT) await vacuumChanged(ctx.db.engine);
+  if (run.records >= VACUUM_AT.afterRun) await vacuumChanged(ctx.db.engine);
 }
