@@ -53,7 +53,8 @@ create index cves_critical on cves (score desc, activity_at desc, id) where grou
 create index cves_zero_day on cves (score desc, activity_at desc, id) where groups & 8 <> 0;
 create index cves_high_epss on cves (score desc, activity_at desc, id) where groups & 16 <> 0;
 create index cves_watched on cves (id) where kev or is_zero_day;
-create index cves_unlisted on cves (id) where groups = 0;
+create index cves_rejected on cves (id) where rejected;
+create index cves_withdrawn on cves (id) where groups = 0 and not rejected;
 create index cves_by_activity on cves (activity_at) include (groups);
 create index cves_by_revision on cves (revision);
 

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { GROUPS } from '@/lib/domain/groups';
 import { DAY, HOUR, shift } from '@/lib/domain/time';
-import { publishCves } from '@/tests/support/cves';
+import { publishCves, storeFrom } from '@/tests/support/cves';
 import { startServer, type TestServer } from '@/tests/support/server';
 import { readPublicDetail } from './detail';
 import { readAffected, watchlist } from './read';
@@ -261,4 +261,25 @@ test('other features read the watchlist, the affected products and a detail with
     score: 28,
     inEnvironment: false,
   });
+});
+
+test('a matched CVE stays in the environment when its only advisory is withdrawn', async () => {
+  const cveId = 'CVE-2096-0001';
+  const claim = { cveId, ref: 'GHSA-1', updatedAt: null, url: 'https://a.example/1' };
+  const { id, path, owner } = await server.createOrg('admin@withdrawn-test.dev');
+  await storeFrom(server.ctx, 'epss', { epss: [{ cveId, epss: 0.5, percentile: 0.9 }] });
+  await storeFrom(server.ctx, 'github', { claims: [claim] });
+  await storeFrom(server.ctx, 'github', { claims: [{ ...claim, withdrawn: true }] });
+  const match = { org_id: id, cve_id: cveId, asset_count: 1, confirmed_at: start };
+  await server.ctx.db.withOrg(id, ({ db }) =>
+    db
+      .insertInto('org_cve_matches')
+      .values({ ...match, confidence: 'confirmed' })
+      .execute(),
+  );
+  expect(await owner.all(`${path}/cves?group=environment`)).toMatchObject([
+    { id: cveId, score: 25 },
+  ]);
+  expect((await owner.get(`${path}/feed`)).counts.environment).toBe(1);
+  expect(await found(cveId)).toEqual([]);
 });

@@ -156,3 +156,15 @@ export function unknownToSources(tx: OrgTx, { search, after, limit }: Filter): P
       ${ORDER} limit ${limit}`,
   );
 }
+
+/** Matches on CVEs that every public source has taken back, and that the tools still name. */
+export function withdrawnBySources(tx: OrgTx, { search, after, limit }: Filter): Promise<Ranked[]> {
+  return run(
+    tx,
+    sql`
+      select id, score + ${sql.lit(BONUS)} as score, activity_at
+      from (select id, score, activity_at from cves where groups = 0 and not rejected offset 0) c
+      where ${isAfter(after, BONUS)} and ${hasId(search)} and exists (${matchOf(tx)} offset 0)
+      ${ORDER} limit ${limit}`,
+  );
+}

@@ -8,6 +8,7 @@ import {
   hasManyMatches,
   unknownToSources,
   walk,
+  withdrawnBySources,
   type Filter,
   type Ranked,
 } from './rank-queries';
@@ -47,8 +48,8 @@ export async function rank(tx: OrgTx, selection: Selection): Promise<Ranked[]> {
 
   const rows = await withMatched(onlyMatched ? [] : await amongUnmatched(tx, filter));
   const listsUnknown = onlyMatched || (group === 'all' && search !== null);
+  if (!listsUnknown) return rows;
   // Unknown CVEs score only the environment's points, so only a page that gets so low needs them.
-  return listsUnknown && floorOf(rows) <= BONUS
-    ? best(rows, await unknownToSources(tx, filter))
-    : rows;
+  const unknown = floorOf(rows) <= BONUS ? await unknownToSources(tx, filter) : [];
+  return best(rows, unknown, await withdrawnBySources(tx, filter));
 }

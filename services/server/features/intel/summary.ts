@@ -23,7 +23,7 @@ async function countGroups(tx: OrgTx, since: Date | null): Promise<FeedSummary['
   const { rows } = await sql<{ groups: number; total: number }>`${totals}`.execute(tx.db);
   const { rows: matched } = await sql<{ total: number }>`
     select count(*) as total from org_cve_matches m
-    where org_id = ${tx.orgId} and not exists (select from cves where id = m.cve_id and groups = 0)`.execute(
+    where org_id = ${tx.orgId} and not exists (select from cves where id = m.cve_id and rejected)`.execute(
     tx.db,
   );
   const count = (group: PublicGroup) =>
