@@ -1,4 +1,5 @@
 import type { Claim } from '@/lib/domain/claim';
+import { counted } from '@/lib/domain/counted';
 import { SECOND } from '@/lib/domain/time';
 import { startOfDay } from '@/lib/domain/zero-day';
 import type { Context } from '../../context';
@@ -119,7 +120,7 @@ export async function runSource(
       await run.store(page, signal);
     await saveOutcome(ctx, state, outcome());
     if (!state.last_success_at)
-      ctx.print(`${source.name}: loaded ${run.records.toLocaleString('en')} records`);
+      ctx.print(`${source.name}: loaded ${counted(run.records, 'record')}`);
     else if (state.failures > 0) ctx.print(`${source.name}: working again`);
   } catch (error) {
     shutdown.throwIfAborted();

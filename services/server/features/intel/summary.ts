@@ -21,11 +21,11 @@ async function countGroups(tx: OrgTx, since: Date | null): Promise<FeedSummary['
     ? sql`select groups, count(*) as total from cves where activity_at >= ${since} group by groups`
     : sql`select groups, total from cve_totals`;
   const { rows } = await sql<{ groups: number; total: number }>`${totals}`.execute(tx.db);
+  // Not an anti-join, which becomes a loop over both sides when the statistics are behind.
   const { rows: matched } = await sql<{ total: number }>`
-    select count(*) as total from org_cve_matches m
-    where org_id = ${tx.orgId} and not exists (select from cves where id = m.cve_id and rejected)`.execute(
-    tx.db,
-  );
+    select count(*) as total from (
+      select cve_id from org_cve_matches where org_id = ${tx.orgId}
+      except select id from cves where rejected) matched`.execute(tx.db);
   const count = (group: PublicGroup) =>
     rows.reduce((sum, { groups, total }) => sum + (groups & GROUP_BITS[group] ? total : 0), 0);
   return {
@@ -39,18 +39,12 @@ async function countGroups(tx: OrgTx, since: Date | null): Promise<FeedSummary['
 }
 
 async function urgentIds(tx: OrgTx, now: Date): Promise<string[]> {
-  const rows = await tx.db
-    .selectFrom('cves as c')
-    .innerJoin('org_cve_matches as m', 'm.cve_id', 'c.id')
-    .select('c.id')
-    .where('m.org_id', '=', tx.orgId)
-    .where(inGroup('zero_day'))
-    .where('exploited_at', '>=', currentSince(now))
-    .orderBy('score', 'desc')
-    .orderBy('activity_at', 'desc')
-    .orderBy('c.id')
-    .limit(MOST_URGENT)
-    .execute();
+  // "offset 0" makes it start from the few current zero-days, and not from all the matches.
+  const { rows } = await sql<{ id: string }>`
+    select id from cves c
+    where ${inGroup('zero_day')} and exploited_at >= ${currentSince(now)} and exists (
+      select from org_cve_matches where org_id = ${tx.orgId} and cve_id = c.id offset 0)
+    order by score desc, activity_at desc, id limit ${MOST_URGENT}`.execute(tx.db);
   return rows.map(({ id }) => id);
 }
 

@@ -9,7 +9,8 @@ import type { NvdCursor, NvdPage, Run } from './cursor';
 import { readNvdRecord } from './schema';
 import { RecordSplitter } from './splitter';
 
-const PAGE_SIZE = 1000;
+/** Small, because requests wait while a page is parsed. */
+const PAGE_SIZE = 250;
 
 const envelope = z.object({ timestamp: instant, vulnerabilities: z.array(z.unknown()) });
 
