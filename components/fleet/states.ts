@@ -15,7 +15,12 @@ export const STATES: Record<HostState, Look> = {
     color: 'edge',
   },
   stale: { count: 'stale', short: 'Stale', meaning: 'Not seen for 7 days', color: 'edge' },
-  outdated: { count: 'outdated', short: 'Outdated', meaning: 'Older than N-2', color: 'info' },
+  outdated: {
+    count: 'outdated',
+    short: 'Outdated',
+    meaning: 'Over two releases behind',
+    color: 'info',
+  },
   contained: {
     count: 'contained',
     short: 'Contained',

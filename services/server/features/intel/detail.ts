@@ -2,6 +2,7 @@ import type { CveDetail } from '@/lib/contract/cve-detail';
 import type { Cve } from '@/lib/contract/cves';
 import { vectorInWords } from '@/lib/domain/cvss';
 import { mergeClaims, type MergedCve } from '@/lib/domain/merge';
+import { formatPercent } from '@/lib/domain/percent';
 import { SCORE_WEIGHTS, scoreParts } from '@/lib/domain/score';
 import { describeAffected, productNames } from '@/lib/matching/describe';
 import type { OrgTx, PublicDb } from '../../db/database';
@@ -26,10 +27,8 @@ function distinct<T>(items: T[], keyOf: (item: T) => string): T[] {
     .slice(0, MOST_PER_LIST);
 }
 
-const percent = (share: number) => `${Number((share * 100).toFixed(3))}%`;
-
 function explainScore(card: Cve, { cvss: [metric] }: MergedCve): CveDetail['scoreParts'] {
-  const { epss, kevDateAdded, confidence, assetCount } = card;
+  const { epss, kev, confidence, assetCount } = card;
   const origins = {
     cvss: metric
       ? `CVSS ${metric.version} score of ${metric.score.toFixed(1)} from ${metric.provider}`
@@ -37,11 +36,11 @@ function explainScore(card: Cve, { cvss: [metric] }: MergedCve): CveDetail['scor
     epss:
       epss === null
         ? 'No EPSS score yet'
-        : `${percent(epss)} chance of attacks within 30 days, from FIRST`,
-    kev: kevDateAdded ? `On CISA's KEV catalog since ${kevDateAdded}` : "Not on CISA's KEV catalog",
+        : `${formatPercent(epss)} chance of attacks within 30 days, from FIRST`,
+    kev: kev ? "On CISA's KEV catalog" : "Not on CISA's KEV catalog",
     environment: confidence
       ? `${MATCH_ORIGINS[confidence]} on ${assetCount.toLocaleString('en')} ${assetCount === 1 ? 'asset' : 'assets'}`
-      : 'No match in your assets',
+      : 'Added when one of your assets matches',
   };
   const points = scoreParts(card);
   return (['cvss', 'epss', 'kev', 'environment'] as const).map((part) => ({
