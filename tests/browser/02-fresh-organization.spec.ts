@@ -11,7 +11,9 @@ import {
 
 const server = serveApp({ standIn: { cves: 60 } });
 
-test('a new organization sees public CVEs, no badge and no integrations', async ({ page }) => {
+test('check 2: a new organization sees public CVEs, no badge and no integrations', async ({
+  page,
+}) => {
   await server.runDue('poll');
   await signIn(page, server, 'founder@fresh-test.dev');
   await page.getByLabel('Organization name').fill('Fresh Test');

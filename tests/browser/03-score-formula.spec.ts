@@ -2,7 +2,9 @@ import { expect, screen, serveApp, signIn, test } from './support';
 
 const server = serveApp({ standIn: { cves: 20 } });
 
-test('CVSS 9.8, EPSS 0.5 and KEV score 74, under Critical, KEV and High EPSS', async ({ page }) => {
+test('check 3: CVSS 9.8, EPSS 0.5 and KEV score 74, under Critical, KEV and High EPSS', async ({
+  page,
+}) => {
   await server.runDue('poll');
   await server.createOrg('admin@acme-test.dev');
   await signIn(page, server, 'admin@acme-test.dev');

@@ -14,7 +14,7 @@ import {
 
 const server = serveApp({ standIn: { cves: 200 } });
 
-test('a zero-day for an installed product: alert, badge and Impact Dashboard, with the app open', async ({
+test('check 6: a zero-day for an installed product: alert, badge and Impact Dashboard, with the app open', async ({
   page,
 }) => {
   const org = await server.createOrg('admin@acme-test.dev', { name: 'Acme Test' });

@@ -16,7 +16,7 @@ async function type(page: Page, question: string) {
   await button(page, 'Send').click();
 }
 
-test('Ask AI on a finding of db-prod-7: the AI log has the CVE id, and not the name', async ({
+test('check 7: Ask AI on a finding of db-prod-7: the AI log has the CVE id, and not the name', async ({
   page,
 }) => {
   const org = await server.createOrg('owner@acme-test.dev');

@@ -24,7 +24,7 @@ async function downloadBy(page: Page, name: string) {
   return { name: download.suggestedFilename(), text: pages.join(' ') };
 }
 
-test('a Director exports the last 30 days, and gets a PDF with tier counts and the top 10 CVEs', async ({
+test('check 8: a Director exports the last 30 days, and gets a PDF with tier counts and the top 10 CVEs', async ({
   page,
   context,
 }) => {
