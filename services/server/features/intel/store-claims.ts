@@ -1,11 +1,12 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Claim, HeldClaim } from '@/lib/domain/claim';
 import { mergeClaims } from '@/lib/domain/merge';
 import type { SourceId } from '@/lib/domain/vocabulary';
+import { inPieces } from '../../sources/shared/pages';
 import { heldClaim, readClaimRows, saveClaimRows, type ClaimRow } from './claims';
 import { announce, queueLookups, type Change } from './consequences';
 import { factsOf, listedAs, noticedAt, type CveFacts, type CveRow } from './cve-rows';
-import { executeTogether, moveTotals, upsert, type Write } from './write';
+import { executeOverlapped, moveTotals, upsert, type Write } from './write';
 
 /** A checked claim, with the JSON that is stored for it. */
 export type Arrival = { claim: Claim; body: string; historic: boolean };
@@ -17,6 +18,9 @@ type Touched = {
   productsChanged: boolean;
   live: boolean;
 };
+
+/** CVEs to a statement. */
+const SLICE = 125;
 
 const isOlder = (claim: Claim, than: Claim) =>
   claim.updatedAt !== null && than.updatedAt !== null && claim.updatedAt < than.updatedAt;
@@ -73,29 +77,33 @@ function differs(facts: CveFacts, before: CveRow): boolean {
   );
 }
 
-async function rebuild(write: Write, touched: Map<string, Touched>): Promise<void> {
-  const ids = [...touched.keys()];
-  const { rows: held } = await sql<CveRow>`select * from cves where id = any(${ids})`.execute(
-    write.db,
-  );
-  const { rows: scores } = await sql<{ cve_id: string; epss: number }>`
-    select cve_id, epss from epss_scores where cve_id = any(${ids})`.execute(write.db);
-  const heldById = new Map(held.map((row) => [row.id, row]));
-  const epssById = new Map(scores.map((row) => [row.cve_id, row.epss]));
+/** What is stored of the CVEs that a batch touches. */
+type Held = { rows: Map<string, CveRow>; epss: Map<string, number> };
 
+async function readHeld({ db }: Write, ids: string[]): Promise<Held> {
+  const cves = await sql<CveRow>`select * from cves where id = any(${ids})`.execute(db);
+  const scores = await sql<{ cve_id: string; epss: number }>`
+    select cve_id, epss from epss_scores where cve_id = any(${ids})`.execute(db);
+  return {
+    rows: new Map(cves.rows.map((row) => [row.id, row])),
+    epss: new Map(scores.rows.map((row) => [row.cve_id, row.epss])),
+  };
+}
+
+/** The statements that store these CVEs' changed claims, and the rows that follow from them. */
+function rebuild(write: Write, touched: [string, Touched][], held: Held): RawBuilder<unknown>[] {
   const changes: Change[] = [];
   for (const [id, { claims, productsChanged, live }] of touched) {
     const cve = mergeClaims(claims);
-    const before = heldById.get(id);
+    const before = held.rows.get(id);
     if (!cve.known && !before) continue;
-    const facts = factsOf(id, cve, epssById.get(id) ?? null);
+    const facts = factsOf(id, cve, held.epss.get(id) ?? null);
     const revised = !before || productsChanged || differs(facts, before);
-    const after = {
-      ...facts,
+    const after = Object.assign(facts, {
       noticed_at: noticedAt(facts.activity_at, before, write.now),
       revision: revised ? write.revision : before.revision,
       live_revision: revised && live ? write.revision : (before?.live_revision ?? 0),
-    };
+    });
     write.revised ||= revised;
     changes.push({ cve, before, after });
   }
@@ -105,9 +113,9 @@ async function rebuild(write: Write, touched: Map<string, Touched>): Promise<voi
     const { card, words } = listedAs(id, cve);
     return { card, search: { id, score, groups, activity_at, words } };
   });
-  await executeTogether(write, [
+  return [
     saveClaimRows(
-      [...touched.values()].flatMap(({ changed }) => changed),
+      touched.flatMap(([, { changed }]) => changed),
       write.now,
     ),
     upsert('cves', rows),
@@ -119,10 +127,13 @@ async function rebuild(write: Write, touched: Map<string, Touched>): Promise<voi
       'cve_search',
       listings.map(({ search }) => search),
     ),
-    moveTotals(held, rows),
+    moveTotals(
+      changes.flatMap(({ before }) => before ?? []),
+      rows,
+    ),
     announce(write, changes),
     queueLookups(write, changes),
-  ]);
+  ];
 }
 
 /** Stores what is new among a source's claims, and all that follows from them. */
@@ -141,5 +152,9 @@ export async function storeClaims(
     const result = touch(stored.get(id) ?? [], ofCve, source, write.now);
     if (result) touched.set(id, result);
   }
-  if (touched.size > 0) await rebuild(write, touched);
+  if (touched.size === 0) return;
+  const held = await readHeld(write, [...touched.keys()]);
+  await executeOverlapped(write, inPieces([...touched], SLICE), (slice) =>
+    rebuild(write, slice, held),
+  );
 }

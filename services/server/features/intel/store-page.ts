@@ -14,7 +14,7 @@ export type Records = Pick<SourcePage<unknown>, 'claims' | 'epss' | 'reports' | 
 
 /** Requests wait for the embedded engine's one connection, so its transactions are shorter. */
 const BATCH = {
-  embedded: { claims: 125, epss: 1250 },
+  embedded: { claims: 250, epss: 1250 },
   server: { claims: 500, epss: 5000 },
 };
 

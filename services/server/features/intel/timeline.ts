@@ -28,7 +28,9 @@ function eventsOf(claim: HeldClaim): Event[] {
 
 /** Oldest first. Past the limit, mere mentions are the first to go. */
 export function timelineOf(claims: HeldClaim[]): Event[] {
-  const byTime = (a: Event, b: Event) => a.at.localeCompare(b.at);
+  // An event with no time of day follows that day's others: KEV lists a CVE after it is published.
+  const placeOf = ({ at, dayOnly }: Event) => (dayOnly ? at.replace(MIDNIGHT, 'T24') : at);
+  const byTime = (a: Event, b: Event) => placeOf(a).localeCompare(placeOf(b));
   const isMention = ({ kind }: Event) => Number(kind === 'mentioned');
   return claims
     .flatMap(eventsOf)

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql, type RawBuilder } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../../context';
@@ -67,11 +68,28 @@ export function moveTotals(
     on conflict (groups) do update set total = cve_totals.total + excluded.total`;
 }
 
-/** Sends the statements as one, so that the database works on while the next page is parsed. */
+/** Sends the statements as one. */
 export async function executeTogether(
   { db }: Write,
   statements: RawBuilder<unknown>[],
 ): Promise<void> {
   const parts = statements.map((statement, index) => sql`${sql.id(`s${index}`)} as (${statement})`);
   await sql`with ${sql.join(parts)} select`.execute(db);
+}
+
+/** Works out each slice's statements while the database runs those of the slice before. */
+export async function executeOverlapped<Slice>(
+  write: Write,
+  slices: Iterable<Slice>,
+  statementsOf: (slice: Slice) => RawBuilder<unknown>[],
+): Promise<void> {
+  let running: Promise<void> | undefined;
+  for (const slice of slices) {
+    const statements = statementsOf(slice);
+    await running;
+    running = executeTogether(write, statements);
+    // Lets it reach the socket, and lets requests in. Its failure is met at the next await.
+    await Promise.race([running, setImmediate()]);
+  }
+  await running;
 }

@@ -10,7 +10,7 @@ import { readNvdRecord } from './schema';
 import { RecordSplitter } from './splitter';
 
 /** Small, because requests wait while a page is parsed. */
-const PAGE_SIZE = 250;
+const PAGE_SIZE = 500;
 
 const envelope = z.object({ timestamp: instant, vulnerabilities: z.array(z.unknown()) });
 
