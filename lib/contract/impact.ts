@@ -30,7 +30,15 @@ export const listCveAssets = route({
 /** Something that a tool could not tell us. */
 const coverageGap = z.object({
   tool: z.enum(TOOLS),
-  kind: z.enum(['not_connected', 'not_synced', 'out_of_scope', 'denied', 'stale', 'no_inventory']),
+  kind: z.enum([
+    'not_connected',
+    'not_synced',
+    'out_of_scope',
+    'denied',
+    'stale',
+    'no_inventory',
+    'partial',
+  ]),
   /** A whole sentence, such as "Endpoints were not checked for this CVE: … is not connected." */
   message: z.string(),
 });

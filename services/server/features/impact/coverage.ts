@@ -66,10 +66,11 @@ export function checkedBy(
   cve: CheckedCve,
   inventoriedAssets: number,
 ): Checked {
-  const { tool, assetCount } = coverage;
+  const { tool, assetCount, silentCount } = coverage;
   const { assets } = SCANNERS[tool];
   const obstacle = scannerObstacle(coverage, cve);
-  if (!obstacle) return { assets: assetCount, at: scannerOf(coverage)?.readAt ?? null, gap: null };
+  if (!obstacle)
+    return { assets: assetCount - silentCount, at: scannerOf(coverage)?.readAt ?? null, gap: null };
 
   const inventory = inventoryOf(coverage);
   const listed =
@@ -86,10 +87,26 @@ export function checkedBy(
       : '';
   const message = `${assets} were checked only by their installed software: ${obstacle.because}.${rest}`;
   return {
-    assets: listed,
+    // The fewest that it can be, since the silent hosts may all be among the listed.
+    assets: Math.max(0, listed - silentCount),
     at: inventory?.readAt ?? null,
     gap: { tool, kind: obstacle.kind, message },
   };
+}
+
+/** What a tool that did answer could not see. */
+export function blindSpots(coverage: ToolCoverage): CoverageGap[] {
+  const { tool, silentCount } = coverage;
+  const scanner = scannerOf(coverage);
+  if (obstacleOf(coverage, scanner) && obstacleOf(coverage, inventoryOf(coverage))) return [];
+  const messages = [
+    silentCount > 0 &&
+      `${counted(silentCount, 'host')} could not be checked: not seen for 7 days, or in reduced functionality.`,
+    scanner &&
+      scanner.rejected > 0 &&
+      `${counted(scanner.rejected, 'record')} from ${TOOL_LABELS[tool].vendor} could not be read.`,
+  ];
+  return messages.flatMap((message) => (message ? { tool, kind: 'partial', message } : []));
 }
 
 /** What keeps a tool from answering for zero-days and KEV CVEs in general. */

@@ -95,7 +95,7 @@ describe('software matches', () => {
     await syncOrg(server, org);
     expect(await verdict(id)).toMatchObject({
       state: 'no_match',
-      headline: 'No match in 12 assets',
+      headline: 'No match in 10 assets',
     });
   });
 
@@ -177,6 +177,7 @@ describe('the verdict', () => {
     expect(gaps.map(({ message }) => message)).toEqual([
       'Repositories were not checked for this CVE: Snyk is not connected.',
       'Cloud resources were not checked for this CVE: Amazon Inspector is not connected.',
+      '2 hosts could not be checked: not seen for 7 days, or in reduced functionality.',
     ]);
   });
 
@@ -199,7 +200,7 @@ describe('the verdict', () => {
       checkedAssets: 0,
     });
     const named = await verdict('CVE-2099-7010');
-    expect(named).toMatchObject({ state: 'no_match', checkedAssets: 12 });
+    expect(named).toMatchObject({ state: 'no_match', checkedAssets: 10 });
     expect(named.gaps).toContainEqual({
       tool: 'endpoint',
       kind: 'denied',

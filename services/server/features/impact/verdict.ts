@@ -5,7 +5,7 @@ import { severityOfCvss } from '@/lib/domain/tiers';
 import type { OrgTx } from '../../db/database';
 import { readCoverage } from '../integrations/coverage';
 import { requireKnownCve } from './assets';
-import { checkedBy, generalGaps, oldest } from './coverage';
+import { blindSpots, checkedBy, generalGaps, oldest } from './coverage';
 import { isCurrent, isWatched } from './evidence';
 import { readProgress } from './progress';
 
@@ -96,6 +96,8 @@ export async function readVerdict(tx: OrgTx, cveId: string, now: Date): Promise<
     checkedAssets,
     checkedAt:
       oldest(checks.map(({ assets, at }) => (assets > 0 ? at : null)))?.toISOString() ?? null,
-    gaps: rejected ? [] : checks.flatMap(({ gap }) => gap ?? []),
+    gaps: rejected
+      ? []
+      : [...checks.flatMap(({ gap }) => gap ?? []), ...coverage.flatMap(blindSpots)],
   };
 }

@@ -14,6 +14,8 @@ export type ModuleCoverage = {
   readAt: Date | null;
   /** Whether that read asked for the given CVE as one of the watchlist. */
   watched: boolean;
+  /** Records of its last read that could not be understood. */
+  rejected: number;
 };
 
 export type ToolCoverage = {
@@ -26,6 +28,8 @@ export type ToolCoverage = {
   lastSyncAt: Date | null;
   /** Those that are not retired. */
   assetCount: number;
+  /** Those of them that the tool cannot see into: stale hosts, and those in reduced functionality. */
+  silentCount: number;
   modules: ModuleCoverage[];
 };
 
@@ -34,7 +38,11 @@ export async function readCoverage(tx: OrgTx, now: Date, cveId?: string): Promis
   const tools = await connectedTools(tx);
   const assets = await tx.db
     .selectFrom('assets')
-    .select(['tool', sql<number>`count(*)`.as('count')])
+    .select([
+      'tool',
+      sql<number>`count(*)`.as('count'),
+      sql<number>`count(*) filter (where liveness = 'stale' or reduced_functionality)`.as('silent'),
+    ])
     .where('org_id', '=', tx.orgId)
     .where('retired_at', 'is', null)
     .groupBy('tool')
@@ -48,6 +56,7 @@ export async function readCoverage(tx: OrgTx, now: Date, cveId?: string): Promis
 
   return TOOLS.map((tool) => {
     const state = tools.get(tool);
+    const held = state && assets.find((row) => row.tool === tool);
     return {
       tool,
       status: state?.status ?? 'unconfigured',
@@ -55,16 +64,20 @@ export async function readCoverage(tx: OrgTx, now: Date, cveId?: string): Promis
       running: Boolean(state?.running_since),
       firstSyncedAt: state?.first_synced_at ?? null,
       lastSyncAt: state?.last_sync_at ?? null,
-      assetCount: (state && assets.find((row) => row.tool === tool)?.count) ?? 0,
-      modules: (state?.modules ?? []).map(({ module, label, provides, status, read_at }) => ({
-        id: module,
-        label,
-        provides,
-        status,
-        stale: isStale(state, module, now),
-        readAt: read_at,
-        watched: watching.some((row) => row.tool === tool && row.module === module),
-      })),
+      assetCount: held?.count ?? 0,
+      silentCount: held?.silent ?? 0,
+      modules: (state?.modules ?? []).map(
+        ({ module, label, provides, status, read_at, rejected }) => ({
+          id: module,
+          label,
+          provides,
+          status,
+          stale: isStale(state, module, now),
+          readAt: read_at,
+          rejected,
+          watched: watching.some((row) => row.tool === tool && row.module === module),
+        }),
+      ),
     };
   });
 }
