@@ -5,10 +5,16 @@ import type { ApiClient } from '../support/api';
 import { addMember } from '../support/members';
 import { startServer, type TestServer, type TestServerOptions } from '../support/server';
 import type { Area, Call, Row, Tenant } from './area';
+import { area as account } from './routes/account';
+import { area as documents } from './routes/documents';
+import { area as findings } from './routes/findings';
+import { area as impact } from './routes/impact';
+import { area as intel } from './routes/intel';
+import { area as orgs } from './routes/orgs';
 
-const AREAS = Object.values(
-  import.meta.glob<Area>('./routes/*.ts', { eager: true, import: 'area' }),
-).toSorted((a, b) => (a.order ?? 1) - (b.order ?? 1));
+const AREAS: Area[] = [account, documents, findings, impact, intel, orgs].toSorted(
+  (a, b) => (a.order ?? 1) - (b.order ?? 1),
+);
 
 /** Every row of the route table, by method and path. */
 export const ROWS: [string, Row][] = AREAS.flatMap(({ routes }) => Object.entries(routes));
