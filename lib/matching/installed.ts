@@ -1,5 +1,5 @@
-import { identityOf, packageKey, type Directory, type Identity } from './identity';
-import { EDITIONS, MAX_NAME_LENGTH, readName, readVendor, type Name } from './names';
+import { addPackageAlias, identityOf, packageKey, type Directory, type Identity } from './identity';
+import { EDITIONS, MAX_NAME_LENGTH, readName, readVendor, withoutMajor, type Name } from './names';
 import { ecosystemNamed, platformsIn, type Platform } from './platforms';
 import { stated } from './records/statement';
 import type { Software } from './software';
@@ -49,17 +49,27 @@ const PACKAGE_PARTS = [
   'headless',
   'bin',
   'minimal',
+  'tiny',
+  'core',
+  'daemon',
+  'org',
 ];
 
+const isPart = (word: string) => PACKAGE_PARTS.includes(word);
+/** A distribution numbers a package by its release line or interface: php8.1-cli, libcurl4t64. */
+const PACKAGE_NUMBER = /(?<=[a-z]{3})-?\d[\d.]*(t64)?(?=-|$)/;
+
 /** A registry package's maker, where its name holds one, and its own name. */
-function splitPackageName(name: string): { group: string; words: string[] } {
-  const colon = name.indexOf(':');
+function splitPackageName(name: string, ecosystem: string): { group: string; words: string[] } {
+  const colon = name.indexOf(ecosystem === 'composer' ? '/' : ':');
   const words = name
     .slice(colon + 1, colon + 1 + MAX_NAME_LENGTH)
     .toLowerCase()
     .split(/[-_. ]+/)
     .filter(Boolean);
-  return { group: name.slice(0, Math.max(colon, 0)), words };
+  const group = name.slice(0, Math.max(colon, 0));
+  // "mongodb/mongodb" is a client, so a Composer group that only repeats the name proves nothing.
+  return { group: ecosystem === 'composer' && group === words.join('-') ? '' : group, words };
 }
 
 function spellingsOf(
@@ -77,10 +87,10 @@ function spellingsOf(
     (word, index) =>
       index === 0 || !(EDITIONS.has(word) || (sellsEditions && word === 'enterprise')),
   );
-  if (PACKAGED_FORMATS.includes(format))
-    add(
-      (word, index, all) => index === 0 || index < all.length - 1 || !PACKAGE_PARTS.includes(word),
-    );
+  if (PACKAGED_FORMATS.includes(format)) {
+    add((word, index, all) => index === 0 || index < all.length - 1 || !isPart(word));
+    add((_, index, all) => index === 0 || !all.slice(index).every(isPart));
+  }
   // "Flash Player 21" and "Windows 11" repeat their version; "Java 8" does so for 1.8 too.
   add(
     (word, index) =>
@@ -90,14 +100,14 @@ function spellingsOf(
         (/^\d\d?$/.test(word) && (format === 'os' || /java/.test(words[0] ?? '')))
       ),
   );
-
-  return spellings;
+  return [...spellings, withoutMajor(spellings.at(-1) ?? [], (number) => number === major)];
 }
 
 function upstreamVersion({ version, format }: Software): string | null {
   const [first = ''] = version
     .trim()
     .slice(0, MAX_VERSION_LENGTH)
+    .replace(/^[a-z]+ (?=\d+\.\d)/i, '')
     .split(/[\s(,]/, 1);
   if (!/^v?\d/i.test(first)) return null;
   if (!PACKAGED_FORMATS.includes(format)) return first.replace(/^v|\.windows\b/gi, '');
@@ -120,7 +130,7 @@ function monthOfRelease(reported: string | null, { words }: Name): string | null
 }
 
 function resolvePackage(directory: Directory, software: Software, ecosystem: string): Identity {
-  const { group, words } = splitPackageName(software.name);
+  const { group, words } = splitPackageName(software.name, ecosystem);
   // The "core" module of a Java library is the library; its other modules are not.
   const isCore = ecosystem === 'maven' && words[words.length - 1] === 'core';
   const spellings = isCore ? [words, words.slice(0, -1)] : [words];
@@ -129,10 +139,12 @@ function resolvePackage(directory: Directory, software: Software, ecosystem: str
     year: null,
   });
   const needsGroup = ecosystem === 'maven' && !group;
-  identity.keys.set(
-    packageKey(ecosystem, needsGroup ? `${software.vendor}:${software.name}` : software.name),
-    'registered',
+  const key = packageKey(
+    ecosystem,
+    needsGroup ? `${software.vendor}:${software.name}` : software.name,
   );
+  identity.keys.set(key, 'registered');
+  addPackageAlias(directory, identity, key);
   return identity;
 }
 
@@ -152,9 +164,21 @@ export function resolveSoftware(directory: Directory, software: Software): Insta
   let version = packaged
     ? reported
     : (monthOfRelease(reported, name) ?? programVersion(reported, name.version));
-  const spellings = spellingsOf(software, name, leadingNumbers(version ?? '')[0]);
+  const backported =
+    software.format === 'os'
+      ? platform === 'linux'
+      : BACKPORTING_FORMATS.includes(software.format) &&
+        (byDistributor || distroTag(software.version) !== null);
+  const [major] = leadingNumbers(version ?? '');
+  const spellings = spellingsOf(software, name, major);
+  const unnumbered = packaged && backported && software.name.replace(PACKAGE_NUMBER, '');
+  if (unnumbered && unnumbered !== software.name)
+    spellings.push(...spellingsOf(software, readName(unnumbered), major));
   const vendor = readVendor(byDistributor ? '' : stated(software.vendor));
   const identity = identityOf(directory, vendor, spellings, { ecosystem: null, year: name.year });
+  if (packaged)
+    for (const words of spellings)
+      addPackageAlias(directory, identity, `${software.format}/${words.join('-')}`);
   if (identity.alias?.scheme === 'java')
     version = javaVersion(software.name) ?? javaVersion(version ?? '') ?? version;
   const isWindows = software.format === 'os' && name.words.includes('windows');
@@ -164,11 +188,7 @@ export function resolveSoftware(directory: Directory, software: Software): Insta
     // "Windows 10.0" says nothing of its patches.
     version: isWindows && leadingNumbers(version ?? '').length < 3 ? null : version,
     compare: compareDotted,
-    backported:
-      software.format === 'os'
-        ? platform === 'linux'
-        : BACKPORTING_FORMATS.includes(software.format) &&
-          (byDistributor || distroTag(software.version) !== null),
+    backported,
     isWindows,
   };
 }

@@ -84,8 +84,8 @@ test.each([
   ['Tessel|Loom|1.2', 'Tessel', 'Loom for iOS', 'outside'],
   ['Tessel|Loom Updater|1.2', 'Tessel', 'Loom', 'unrelated'],
   ['Tessel|Loom 1.2 Plugin|1.2', 'Tessel', 'Loom', 'unrelated'],
-  ['Tessel|Loom|1.2', 'Tessel', 'Loom Server', 'unrelated'],
-  ['Tessel|Loom Enterprise|1.2', 'Tessel', 'Loom', 'unrelated'],
+  ['Tessel|Loom|1.2', 'Tessel', 'Loom Server', 'possible'],
+  ['Tessel|Loom Enterprise|1.2', 'Tessel', 'Loom', 'possible'],
   ['Tessel|Loom 2019|1.2', 'Tessel', 'Loom 2016', 'unrelated'],
   ['Other Corp|Agent|1.2', 'Tessel', 'Agent', 'unrelated'],
   ['The Git Development Community|Git|1.2', 'go-git', 'go-git', 'unrelated'],
@@ -101,11 +101,18 @@ test('a list of products on KEV names each of them', () => {
 
 test.each(ALIASES.products.map((alias) => [alias.names[0], alias]))(
   'every name of %s is one product, from its own vendors only',
-  (_, { vendors, names }) => {
+  (_, { vendors, names, packages = [] }) => {
     const record = cna(vendors[0], names[0], [before('99')]);
     for (const name of names)
       for (const vendor of vendors)
         expect(level(`${vendor}|${name}|9.0`, record), name).toBe('likely');
+    for (const key of packages) {
+      const [format, ...name] = key.split('/');
+      const isDistro = ['deb', 'rpm', 'apk'].includes(format);
+      expect(level(`|${name.join('/')}|9.0|linux|${format}`, record), key).toBe(
+        isDistro ? 'possible' : 'likely',
+      );
+    }
     expect(level(`Tessel|${names.at(-1)} x|9.0`, record)).toBe('unrelated');
   },
 );

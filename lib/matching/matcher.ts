@@ -1,6 +1,6 @@
 import type { Affected } from './affected';
 import { ALIASES, type Aliases } from './aliases';
-import { createDirectory, likeness, type Directory } from './identity';
+import { createDirectory, likeness, type Directory, type Likeness } from './identity';
 import { resolveSoftware, type Installed } from './installed';
 import { judge, type Judgement } from './judge';
 import { resolveStatement, type Listed } from './listed';
@@ -8,7 +8,7 @@ import { claimsHarm, statementsOf } from './records';
 import type { Software } from './software';
 
 /** Raise it with any change to the rules, so that stored inventories are matched again. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
 export type Verdict = Omit<Judgement, 'why'> & { reason: string };
 
@@ -19,8 +19,23 @@ export type Matcher = {
   match(installed: Installed, record: Listed[]): Verdict | null;
 };
 
+function verdictOn(installed: Installed, about: Listed[]): Verdict {
+  const { why, ...verdict } = judge(installed, about);
+  const { name, version } = installed.software;
+  return { ...verdict, reason: `${name.includes(version) ? name : `${name} ${version}`} ${why}` };
+}
+
+/** A close name can raise a doubt, but can neither earn the badge nor clear the software. */
+function matchNear(installed: Installed, near: Listed[]): Verdict | null {
+  if (!near.some(claimsHarm)) return null;
+  const verdict = verdictOn(installed, near);
+  if (verdict.level === 'outside') return null;
+  const reason = `${verdict.reason}, but the record may mean a related product`;
+  return { ...verdict, level: 'possible', reason };
+}
+
 function match(directory: Directory, installed: Installed, record: Listed[]): Verdict | null {
-  const alike = (wanted: 'firm' | 'weak') =>
+  const alike = (wanted: Likeness) =>
     record.filter(
       ({ identities, ecosystem }) =>
         (ecosystem !== 'rpm' || installed.software.format === 'rpm') &&
@@ -38,12 +53,13 @@ function match(directory: Directory, installed: Installed, record: Listed[]): Ve
   const sameMaker = ({ identities }: Listed) =>
     identities.some((listed) => directory.sameVendor(vendor, listed.vendor));
   if (!ecosystem && namesLibrary && !firm.some(sameMaker)) firm = [];
+  if (about.length === 0 && installed.software.format !== 'os')
+    return matchNear(installed, alike('near'));
   if (!about.some(claimsHarm)) return null;
 
-  const { why, ...verdict } = judge(installed, about);
-  const { name, version } = installed.software;
-  const reason = `${name.includes(version) ? name : `${name} ${version}`} ${why}`;
-  if (verdict.level === 'outside') return { ...verdict, reason };
+  const verdict = verdictOn(installed, about);
+  const { reason } = verdict;
+  if (verdict.level === 'outside') return verdict;
   if (firm.length === 0)
     return {
       ...verdict,
@@ -58,9 +74,9 @@ function match(directory: Directory, installed: Installed, record: Listed[]): Ve
     return {
       ...verdict,
       level: 'possible',
-      reason: `${name} is named, but the record's ranges are for other products`,
+      reason: `${installed.software.name} is named, but the record's ranges are for other products`,
     };
-  return { ...verdict, reason };
+  return verdict;
 }
 
 export function createMatcher(aliases: Aliases = ALIASES): Matcher {

@@ -20,7 +20,12 @@ const NOISE = wordSet(
 const MARKERS = wordSet('esr updater plugin addin extension sdk driver helper launcher');
 /** Dropped to find the product that an installed edition belongs to. */
 export const EDITIONS = wordSet(
-  'pro professional plus standard home community datacenter evaluation ultimate education premium free ce oss',
+  'pro professional plus standard home community datacenter evaluation ultimate education premium free ce ee oss',
+);
+/** At the end of a name, these may mark a sibling product or only say what the same one is. */
+const ROLES = wordSet(
+  'agent app application browser center client cms connector console data desktop enterprise on ' +
+    'platform prem premise premises runtime security server service software suite',
 );
 /** A name made only of these identifies nothing without its vendor. */
 const GENERIC = wordSet(
@@ -39,7 +44,7 @@ const FOR_PLATFORM = new RegExp(`\\b(?:for|on) ${PLATFORM}(?:(?:,| and| or|/) ?$
 const PLATFORM_SUFFIX = /^(.{4,}?) ?(windows|macos|mac|linux|ios|android)$/;
 const FOR_EDITOR = / extension for visual studio code$|^visual studio code - (?=.* extension$)/;
 const UPDATE_LEVEL =
-  /\b(cumulative update|service pack|update|sp|cu) ?\d+\b|\b(version )?\d\dh[12]\b|\bversion \d+\b/g;
+  /\b(cumulative update|service pack|update|sp|cu) ?\d+\b|\b(version )?\d\dh[12]\b|\bversion \d+\b(?!\.\d)/g;
 const BUILD_DETAIL =
   /\((tm|r)\)|[®™©]|\.(app|exe)$|@[\d.]+$|\b(32|64)[- ]bit\b|\bx86[_-]64\b| [a-z]{2}-[a-z]{2}$/g;
 const VERSION_IN_NAME = /(?:^|[ (-])v?(\d+(?:\.\d+)+[a-z]?)(?![\w+])/;
@@ -91,6 +96,7 @@ export type Name = {
 export function readName(name: string): Name {
   let text = fold(name)
     .replace(/_/g, ' ')
+    .replace(/ & /g, ' and ')
     .trim()
     .replace(BUILD_DETAIL, ' ')
     .replace(/\s+/g, ' ')
@@ -128,6 +134,23 @@ export function withoutVendor(words: string[], vendor: Vendor): string[] {
   for (let length = words.length - 1; length > 0; length--)
     if (vendor.prefixes.includes(words.slice(0, length).join(''))) return words.slice(length);
   return words;
+}
+
+/** The words before any closing edition or role: "Loom Security Agent" gives "Loom". */
+export function stemOf(words: string[]): string[] {
+  const isRole = (word = '') => ROLES.has(word) || EDITIONS.has(word);
+  let length = words.length;
+  while (isRole(words[length - 1])) length--;
+  return words.slice(0, length);
+}
+
+/** "Loom 7" and "Loom7" without the number, when that only repeats the start of the version. */
+export function withoutMajor(words: string[], isMajor: (number: string) => boolean): string[] {
+  return words
+    .join(' ')
+    .replace(/(?<=\D) ?(\d{1,2})$/, (ending, number: string) => (isMajor(number) ? '' : ending))
+    .split(' ')
+    .filter(Boolean);
 }
 
 export function isGeneric(words: string[]): boolean {

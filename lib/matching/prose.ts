@@ -20,10 +20,10 @@ const SIGNS: [RegExp, string][] = [
   [/\b(starting (from|with|in|at)|from|since)\b|>=|=>|≥/g, ' ≥ '],
   [/\b(after|later than)\b|>/g, ' > '],
   [/\b((\d{1,9})\.[\w.]{1,30})-(?=v?\2\.\d)/g, '$1 ≤ '],
-  [/(\d) (update|patch|sp|cu|build|hotfix|beta|rc) ?(\d)/g, '$1-$2$3'],
+  [/(\d) (update|patch|sp|cu|build|hotfix|hf|beta|rc) ?(\d)/g, '$1-$2$3'],
   [/[,;\n]|\b(and|or)\b/g, ' , '],
   [
-    /\b(all|versions?|releases?|affected|inclusive|lts|stable)\b|\bver\b\.?|=| \((ga|x64|x86|win64|(build|revision) ?-?\w+)\)/g,
+    /\b(all|versions?|releases?|affected|inclusive|lts|stable)\b|\bver\b\.?|\b(ver|id)(?=\d+\.\d)|=| \((ga|x64|x86|win64|(build|revision) ?-?[\w.]+)\)| (32|64)-?bit\b/g,
     ' ',
   ],
 ];

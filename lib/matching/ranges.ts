@@ -37,6 +37,9 @@ function order(compare: Comparator, version: string, bound: string): Order {
 function position({ version, compare, isWindows }: Subject, span: Span): Position {
   const { from, to } = span;
   if (Math.max(from?.length ?? 0, to?.length ?? 0) > MAX_VERSION_LENGTH) return 'unknown';
+  // A range that ends before it starts holds a typing mistake, and clears nothing.
+  if (from && to && !span.single && !to.endsWith('.*') && order(compare, from, to) === 1)
+    return 'unknown';
   const start = from ? order(compare, version, from) : 1;
   if (start === -1 || (start === 0 && span.fromExclusive)) return 'before';
   if (!to) return start === null ? 'unknown' : 'inside';
@@ -60,14 +63,37 @@ function position({ version, compare, isWindows }: Subject, span: Span): Positio
       /^[\d.]+$/.test(to)
     )
       return shared >= 3 ? 'inside' : 'near';
+    // Nothing tells whether build 15.4.2.126 comes before or after 15.4.2 hotfix 1.
+    if (
+      shared === wanted.length &&
+      given.length > shared &&
+      shared >= 3 &&
+      /-(hf|hotfix|patch)/.test(to)
+    )
+      return 'near';
   }
   if (end === 1 || (end === 0 && !span.toInclusive)) return 'after';
   return end === null || start === null ? 'unknown' : 'inside';
 }
 
-/** Fixes that share a start are parallel release lines: only those nearest the version apply. */
-function onOwnLine(version: string, spans: Span[]): Span[] {
-  const nearness = spans.map(({ to }) => (to ? sharedNumbers(version, to) : 0));
+/** How much of a release line two versions share. Builds 15.0.2120 and 15.0.4390 are two lines. */
+function nearnessOf(version: string, bound: string): number {
+  const shared = sharedNumbers(version, bound);
+  const [own = '', other = ''] = [version, bound].map((one) => leadingNumbers(one)[shared]);
+  const sameThousand =
+    shared === 2 && own.length === 4 && other.length === 4 && own[0] === other[0];
+  return sameThousand ? shared + 0.5 : shared;
+}
+
+/**
+ * Fixes that share a start are parallel release lines: only those nearest the version apply. A fix
+ * on the version's own line also outranks a range that only passes over that line.
+ */
+function onOwnLine(version: string, all: Span[]): Span[] {
+  const isOwn = (bound: string | null) => !!bound && sharedNumbers(version, bound) >= 2;
+  const hasOwnFix = all.some(({ to, toInclusive }) => !toInclusive && isOwn(to));
+  const spans = hasOwnFix ? all.filter(({ from, to }) => !to || isOwn(from) || isOwn(to)) : all;
+  const nearness = spans.map(({ to }) => (to ? nearnessOf(version, to) : 0));
   const nearest = new Map<string | null, number>();
   spans.forEach(({ from }, at) =>
     nearest.set(from, Math.max(nearest.get(from) ?? 0, nearness[at] ?? 0)),
@@ -126,6 +152,12 @@ function placeAmong(subject: Subject, all: Span[], otherwise: Statement['otherwi
   const passed = placed.filter(({ at }) => at === 'after').map(({ span }) => span);
   if (passed.length === 0 && otherwise !== 'unaffected')
     return { is: 'doubtful', why: 'is older than every version that the record lists' };
+  const isOnLine = (bound: string | null, depth: number) =>
+    sharedNumbers(version, bound ?? '') >= depth;
+  const skipped =
+    !passed.some(({ to }) => isOnLine(to, 2)) && find('before', ({ from }) => isOnLine(from, 1));
+  if (skipped && otherwise !== 'unaffected')
+    return { is: 'doubtful', why: 'is on a release line that the record leaves out' };
   const fix = passed.sort(
     (a, b) => sharedNumbers(version, b.to ?? '') - sharedNumbers(version, a.to ?? ''),
   )[0];
@@ -140,8 +172,16 @@ function placeAmong(subject: Subject, all: Span[], otherwise: Statement['otherwi
 export function place(subject: Subject, statements: Statement[]): Placement {
   const affected = statements.flatMap((one) => one.affected).filter(({ from, to }) => from ?? to);
   const unaffected = statements.flatMap((one) => one.unaffected);
+  // "7.19.18 and later are safe" ends where a later affected line starts.
+  const isOvertaken = ({ from, to }: Span) =>
+    !to &&
+    affected.some(
+      (span) =>
+        order(subject.compare, span.from ?? '0', from ?? '0') === 1 &&
+        position(subject, span) === 'inside',
+    );
   const safe = unaffected.find(
-    (span) => (span.from ?? span.to) && position(subject, span) === 'inside',
+    (span) => (span.from ?? span.to) && position(subject, span) === 'inside' && !isOvertaken(span),
   );
   const stances = statements.map((one) => one.otherwise);
   const otherwise = stances.includes('affected')

@@ -11,7 +11,8 @@ export type Span = {
 /** A longer version is not compared. */
 export const MAX_VERSION_LENGTH = 200;
 
-const NO_LOWER_BOUND = /^(0+(\.0+)*|\*|-|n\/a|unspecified|all|any|)$/i;
+const NO_LOWER_BOUND =
+  /^(0+(\.0+)*|\*|-|n\/a|unspecified|all|any|(all )?(previous|prior|earlier)( versions)?|)$/i;
 const WILDCARD = /(\.[x*]){1,4}$/i;
 
 export function lowerBound(text: string | undefined): string | null {

@@ -55,6 +55,19 @@ function withChanges(span: Span, entry: Entry): { span: Span; status: string | u
   });
 }
 
+/** Atlassian and others give a range's start in one entry and its end in the next. */
+function joinHalves(entries: Entry[]): Entry[] {
+  const joined: Entry[] = [];
+  for (const entry of entries) {
+    const last = joined.at(-1);
+    const isOpen = last?.lessThan === 'unspecified' && last.status === entry.status;
+    if (isOpen && entry.version === 'unspecified')
+      joined[joined.length - 1] = { ...entry, version: last.version };
+    else joined.push(entry);
+  }
+  return joined;
+}
+
 function addEntry(statement: Statement, entry: Entry): void {
   const spans = spansOf(entry, `${statement.vendor} ${statement.product}`);
   if (!spans || spans.length === 0) {
@@ -105,7 +118,7 @@ export function cve5Statements(author: 'cna' | 'adp', product: Cve5Product): Sta
   const entries = product.versions ?? [];
   const releases = entries.filter(({ versionType }) => versionType !== 'git');
   if (releases.length === 0 && entries.length > 0) own.otherwise = 'unknown';
-  for (const entry of releases) {
+  for (const entry of joinHalves(releases)) {
     const [, label, version] = LABELLED.exec(entry.version ?? '') ?? [];
     if (!label || /^(versions?|affected)/i.test(label)) {
       addEntry(own, label ? { ...entry, version } : entry);

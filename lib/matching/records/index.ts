@@ -1,11 +1,10 @@
 import type { AdvisoryPackage, Affected } from '../affected';
+import { splitList } from '../name-lists';
 import { ecosystemNamed } from '../platforms';
 import { parseRanges } from '../prose';
 import { cve5Statements } from './cve5';
 import { nvdStatements } from './nvd';
 import { newStatement, stated, type Statement } from './statement';
-
-const MOST_NAMED = 30;
 
 function advisoryStatement({ ecosystem, name, range, fixedIn }: AdvisoryPackage): Statement {
   const text = range ?? (fixedIn ? `< ${fixedIn}` : '');
@@ -24,7 +23,7 @@ function advisoryStatement({ ecosystem, name, range, fixedIn }: AdvisoryPackage)
 
 /** KEV names several products at once ("iOS, iPadOS, and macOS"), and servers too by "Windows". */
 function namedStatement(vendor: string, product: string): Statement {
-  const parts = product.split(/, and |, | and |\//, MOST_NAMED);
+  const parts = splitList(product);
   const names = parts.includes('Windows') ? [...parts, 'Windows Server'] : parts;
   const otherNames = names.length > 1 ? names.map((name) => ({ vendor, product: name })) : [];
   return { ...newStatement('named', vendor, product), otherNames };

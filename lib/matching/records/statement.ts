@@ -5,13 +5,15 @@ import type { Span } from '../span';
 export const AUTHORS = ['cna', 'advisory', 'nvd', 'adp', 'named'] as const;
 export type Author = (typeof AUTHORS)[number];
 
+export type Named = { vendor: string; product: string };
+
 /** What one author says of one product, whatever the shape of the record. */
 export type Statement = {
   author: Author;
   vendor: string;
   product: string;
   /** The same product by its package name or CPE. */
-  otherNames: { vendor: string; product: string }[];
+  otherNames: Named[];
   /** Set for a library or plug-in; `rpm` for a distribution's own build. */
   ecosystem: string | null;
   /** Empty when any. */

@@ -1,0 +1,81 @@
+import type { ProductAlias } from '../aliases';
+
+/** Operating systems, runtimes and programs on workstations. */
+export const DESKTOP: ProductAlias[] = [
+  {
+    vendors: ['oracle', 'sun', 'openjdk'],
+    names: [
+      'java',
+      'java se',
+      'jdk',
+      'jre',
+      'openjdk',
+      'java openjdk',
+      'java se jdk and jre',
+      'java se development kit',
+      'java runtime environment',
+      'java se runtime environment',
+    ],
+    scheme: 'java',
+    listsNewest: true,
+  },
+  {
+    vendors: ['nodejs', 'node', 'joyent', 'openjs'],
+    names: ['node.js', 'node'],
+    listsNewest: true,
+  },
+  { vendors: ['python'], names: ['python', 'cpython'] },
+  {
+    vendors: ['zoom'],
+    names: ['zoom', 'zoom.us', 'zoom workplace', 'zoom meetings', 'zoom client for meetings'],
+  },
+  { vendors: ['fortinet'], names: ['forticlient', 'forticlient vpn'] },
+  {
+    vendors: ['cisco'],
+    names: ['secure client', 'secure client anyconnect vpn', 'anyconnect secure mobility client'],
+  },
+  {
+    vendors: ['adobe'],
+    names: [
+      'acrobat reader',
+      'acrobat reader dc',
+      'reader',
+      'reader x',
+      'reader xi',
+      'acrobat and reader',
+      'acrobat',
+      'acrobat dc',
+      'acrobat x',
+      'acrobat xi',
+    ],
+  },
+  { vendors: ['apple'], names: ['macos', 'mac os x', 'os x'], dropsPatch: true },
+  { vendors: ['apple'], names: ['safari'], dropsPatch: true },
+  {
+    vendors: ['apple'],
+    names: ['ios', 'ipados', 'iphone os', 'ios and ipados'],
+    dropsPatch: true,
+  },
+  { vendors: ['google'], names: ['chrome', 'chromium', 'chromium v8', 'chrome v8'] },
+  { vendors: ['microsoft'], names: ['edge', 'edge chromium'] },
+  {
+    vendors: ['microsoft'],
+    names: ['365 apps', '365 apps for enterprise', '365 apps for business'],
+  },
+  { vendors: ['microsoft'], names: ['.net', '.net runtime', 'windows desktop runtime'] },
+  { vendors: ['microsoft'], names: ['visual studio code', 'vscode'] },
+  { vendors: ['oracle', 'sun'], names: ['virtualbox', 'vm virtualbox'] },
+  { vendors: ['teamviewer'], names: ['teamviewer', 'remote full client', 'full client'] },
+  { vendors: ['teamviewer'], names: ['host', 'remote host'] },
+  { vendors: ['foxit', 'foxitsoftware'], names: ['pdf reader', 'reader'] },
+  { vendors: ['foxit', 'foxitsoftware'], names: ['pdf editor', 'phantompdf'] },
+  { vendors: ['videolan'], names: ['vlc', 'vlc media player'] },
+  { vendors: ['iterm2', 'nachman'], names: ['iterm', 'iterm2'] },
+  { vendors: ['paloaltonetworks'], names: ['cortex xdr agent', 'cortex xdr'] },
+  { vendors: ['zscaler'], names: ['client connector', 'zscaler'] },
+  {
+    vendors: ['vmware'],
+    names: ['workstation', 'workstation pro'],
+  },
+  { vendors: ['trendmicro'], names: ['apex one', 'apex one security agent', 'apex one agent'] },
+];
