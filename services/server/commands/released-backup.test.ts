@@ -27,7 +27,14 @@ test('a backup of format 1 opens whole, and its credentials still work', async (
   const counts = {};
   for (const list of ['cves', 'findings', 'impact', 'inbox', 'members', 'ai/chats'])
     counts[list] = (await owner.all(`${org}/${list}`)).length;
-  expect(counts).toEqual();
+  expect(counts).toEqual({
+    cves: 44,
+    findings: 52,
+    impact: 5,
+    inbox: 3,
+    members: 5,
+    'ai/chats': 2,
+  });
   expect(await owner.get(`${org}/cves/CVE-2099-0002`)).toMatchObject({ score: 74 });
   expect(await owner.all(`${org}/findings?q=tenant-a-laptop`)).toMatchObject([
     { tier: 'P0', status: 'in_progress' },

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert/strict';
 import { DAY, shift } from '@/lib/domain/time';
 import { sendDigest } from '@/services/server/features/notifications/digest';
 import type { Area } from '../area';
@@ -14,7 +14,7 @@ export const area: Area = {
   async observe({ id, owner, path }, { ctx }, instant) {
     await sendDigest({ ...ctx, now: () => shift(instant, 7 * DAY) }, id);
     const [{ kind, body }] = await owner.all(`${path}/inbox`);
-    expect(kind).toBe('digest');
+    assert.equal(kind, 'digest');
     await ctx.db.withOrg(id, async ({ db }) => {
       for (const table of ['sent_alerts', 'inbox_items'] as const)
         await db.deleteFrom(table).where('org_id', '=', id).where('kind', '=', 'digest').execute();
