@@ -8,7 +8,6 @@ const project = (name: string, include: string[], testTimeout = 60_000) => ({
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
     projects: [
       project('unit', ['lib/**/*.test.ts', 'services/stand-in/**/*.test.ts']),
       project('server', [

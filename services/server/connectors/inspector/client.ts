@@ -5,6 +5,10 @@ import type { Io } from '../../net/io';
 import { failureOfStatus, UpstreamError } from '../../net/upstream-error';
 import { quote } from '../failures';
 
+// AWS's SDK is given its credentials, and pinned to a release that supports Node 20.
+process.env.AWS_EC2_METADATA_DISABLED = 'true';
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const MAX_REPLY_BYTES = 32 * 2 ** 20;
 
 const BAD_KEY =
