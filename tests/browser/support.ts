@@ -77,6 +77,8 @@ export function storedText(page: Page) {
 
 /** Checks what is on screen against WCAG 2.1 AA. */
 export async function expectAccessible(page: Page) {
+  // A modal gets its role when it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     await Promise.all(
