@@ -1,3 +1,4 @@
+import { on } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
@@ -14,7 +15,9 @@ const NOT_A_BACKUP = 'it is not a whole vuln-intel backup';
 async function* linesOf(file: string): AsyncGenerator<unknown, undefined> {
   const input = pipeline(createReadStream(file), createGunzip(), () => {});
   try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    // readline's own iterator would read 1,024 batches ahead.
+    const lines = on(createInterface({ input }), 'line', { close: ['close'], highWaterMark: 4 });
+    for await (const [line] of lines) yield JSON.parse(line);
   } catch (error) {
     throw new Error(`${NOT_A_BACKUP} (${messageOf(error)})`);
   }
