@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AskAiButton } from '@/components/ask/ask-ai-button';
 import { VerdictSection } from '@/components/cve/verdict-section';
 import { useVerdict } from '@/hooks/impact';
 import { getFeedSummary, listCves, type Cve } from '@/lib/contract/cves';
 import { countFindings } from '@/lib/contract/findings';
 import { getVerdict, listCveAssets } from '@/lib/contract/impact';
 import { listToolStatuses } from '@/lib/contract/integrations';
-import { fakeApi, renderScreen, uuid } from '@/tests/support/app';
+import { fakeApi, renderScreen, startApp, uuid } from '@/tests/support/app';
 import { FeedScreen } from './feed-screen';
 
 const AT = '2026-03-01T09:15:00.000Z';
@@ -31,8 +32,28 @@ async function openFeed(items: object[], { tool = 'ok' } = {}) {
   fakeApi.serve(listToolStatuses, () =>
     pageOf([{ ...status, progress: null, nextSyncAt: null, filters: {}, modules: [] }]),
   );
-  await renderScreen(FeedScreen);
+  return renderScreen(FeedScreen);
 }
+
+test('check 9: offline, the Feed shows its cached items under the banner, and Ask AI is disabled', async () => {
+  const { app } = await openFeed([CVE]);
+  await screen.findByText(CVE.title);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  app.unmount();
+
+  fakeApi.offline = true;
+  await startApp({
+    feed: () => (
+      <>
+        <FeedScreen />
+        <AskAiButton contextType="cve" contextId={CVE.id} />
+      </>
+    ),
+  });
+  await screen.findByText(/^Offline – updated \d\d:\d\d$/);
+  expect(screen.getByText(CVE.title)).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Ask AI' })).toBeDisabled();
+});
 
 describe('a card', () => {
   test('shows the score, both figures and KEV, and no badge without a match', async () => {
