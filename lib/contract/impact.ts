@@ -60,7 +60,7 @@ export const verdict = z.object({
   possibleCount: z.number(),
   /** Assets that were checked for this CVE. */
   checkedAssets: z.number(),
-  /** The age of the oldest data behind `checkedAssets`. Follows the headline as ", checked 09:15". */
+  /** The age of the oldest data behind `checkedAssets`. */
   checkedAt: instant.nullable(),
   gaps: z.array(coverageGap),
 });
